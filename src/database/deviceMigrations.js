@@ -1,0 +1,7 @@
+/** Schema versions of an account's device database. Append; never edit a released entry. */
+export const DEVICE_MIGRATIONS = [
+  [
+    'CREATE TABLE query_cache (query_hash TEXT PRIMARY KEY, dehydrated_query TEXT NOT NULL)',
+    'CREATE TABLE preferences (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];

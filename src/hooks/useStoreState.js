@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
+/** Subscribes to a result of createStore. */
+export const useStoreState = store =>
+  useSyncExternalStore(store.subscribe, store.getState);
