@@ -1,11 +1,13 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const EXCLUDED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const matchDirectory = name => {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+};
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: EXCLUDED_DIRECTORIES.map(matchDirectory) },
+});
