@@ -1,0 +1,11 @@
+export const createClipboard = () => {
+  let content = '';
+  return {
+    setString: async text => {
+      content = text;
+    },
+
+    // Test controls
+    getContent: () => content,
+  };
+};

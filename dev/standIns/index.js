@@ -1,0 +1,48 @@
+import { createAppState } from './appState';
+import { createClipboard } from './clipboard';
+import DateTimePicker from './DateTimePicker';
+import { createDevice } from './device';
+import { createFiles } from './files';
+import { createLinks } from './links';
+import { createNetwork } from './network';
+import { createSecureStorage } from './secureStorage';
+import { createServer } from './server';
+import { createShare } from './share';
+import { createSqlite } from './sqlite';
+import { createMemoryStorage } from './storage';
+
+/**
+ * Returns stand-ins for every adapter of src/platform, with test controls.
+ * A second platform on the same `storage` is a relaunch on the same device.
+ *
+ * @param {object} options
+ * @param {object} options.server `{baseUrl, httpAdapter, openSocket}`
+ * @param {Storage} [options.storage] the Web Storage interface
+ * @param {object} [options.device] `{timeZone, languageTags, is24Hour}`
+ * @param {boolean} [options.isConnected]
+ * @param {object} [options.sqlJsOptions] `{locateFile}`, in a browser
+ */
+export const createStandInPlatform = ({
+  server: remoteServer,
+  storage = createMemoryStorage(),
+  device: deviceSettings,
+  isConnected = true,
+  sqlJsOptions,
+} = {}) => {
+  const network = createNetwork({ isConnected });
+  const server = createServer({ remoteServer, network });
+  const files = createFiles({ storage, server });
+  return {
+    appState: createAppState(),
+    clipboard: createClipboard(),
+    DateTimePicker,
+    device: createDevice(deviceSettings),
+    files,
+    links: createLinks(),
+    network,
+    secureStorage: createSecureStorage({ storage }),
+    server,
+    share: createShare({ files }),
+    sqlite: createSqlite({ storage, sqlJsOptions }),
+  };
+};

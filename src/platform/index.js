@@ -1,0 +1,30 @@
+import { serverUrl } from '../../app.json';
+import { appState } from './appState';
+import { clipboard } from './clipboard';
+import DateTimePicker from './DateTimePicker';
+import { device } from './device';
+import { createFiles } from './files';
+import { links } from './links';
+import { createNetwork } from './network';
+import { secureStorage } from './secureStorage';
+import { createServer } from './server';
+import { share } from './share';
+import { createSqlite } from './sqlite';
+
+/** Returns the adapters through which the app reaches native modules. */
+export const createNativePlatform = () => {
+  const files = createFiles();
+  return {
+    appState,
+    clipboard,
+    DateTimePicker,
+    device,
+    files,
+    links,
+    network: createNetwork(),
+    secureStorage,
+    server: createServer(serverUrl),
+    share,
+    sqlite: createSqlite(files),
+  };
+};
