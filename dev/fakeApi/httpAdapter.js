@@ -1,0 +1,52 @@
+import axios, { AxiosError, AxiosHeaders } from 'axios';
+
+const createRequest = (baseUrl, config) => {
+  const url = axios.getUri(config).replace(baseUrl, '');
+  const { data } = config;
+  return {
+    method: config.method.toUpperCase(),
+    url,
+    path: url.split('?')[0],
+    body: typeof data === 'string' ? JSON.parse(data) : data,
+    headers: Object.fromEntries(
+      [...config.headers].map(([name, value]) => [name.toLowerCase(), value]),
+    ),
+  };
+};
+
+/** Serialises as a server does, so that the client shares no object with the store. */
+const serializeBody = (data = '') =>
+  typeof data === 'string' ? data : JSON.stringify(data);
+
+/** Creates an axios adapter that passes each request to sendRequest. */
+export const createHttpAdapter = (baseUrl, sendRequest) => async config => {
+  const request = createRequest(baseUrl, config);
+  const result = await sendRequest(request);
+  if (!result) {
+    throw new AxiosError(
+      'Network Error',
+      AxiosError.ERR_NETWORK,
+      config,
+      request,
+    );
+  }
+  const response = {
+    status: result.status,
+    headers: AxiosHeaders.from(result.headers),
+    data: serializeBody(result.data),
+    config,
+    request,
+  };
+  if (config.validateStatus && !config.validateStatus(response.status)) {
+    throw new AxiosError(
+      `Request failed with status code ${response.status}`,
+      response.status < 500
+        ? AxiosError.ERR_BAD_REQUEST
+        : AxiosError.ERR_BAD_RESPONSE,
+      config,
+      request,
+      response,
+    );
+  }
+  return response;
+};
