@@ -1,6 +1,7 @@
 import { i18n } from '../i18n';
 import { createFormatters } from '../utils/formatters';
 import { readLocaleSettings } from '../utils/localeSettings';
+import { memoizeByObject } from '../utils/memoizeByObject';
 import { createStore } from '../utils/store';
 
 const LANGUAGE_KEY = 'language';
@@ -38,12 +39,5 @@ const createLocaleStore = ({ device, secureStorage }) => {
   };
 };
 
-const storesByPlatform = new WeakMap();
-
-/** Returns the locale store that the screens and background tasks share. */
-export const getLocaleStore = platform => {
-  if (!storesByPlatform.has(platform)) {
-    storesByPlatform.set(platform, createLocaleStore(platform));
-  }
-  return storesByPlatform.get(platform);
-};
+/** Returns the platform's locale store, which screens and background tasks share. */
+export const getLocaleStore = memoizeByObject(createLocaleStore);

@@ -1,0 +1,12 @@
+import { useState } from 'react';
+
+/** Returns RefreshControl props that spin for the user's pull only, not for live updates. */
+export const usePullToRefresh = refetch => {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = async () => {
+    setRefreshing(true);
+    await refetch();
+    setRefreshing(false);
+  };
+  return { refreshing, onRefresh };
+};

@@ -1,0 +1,21 @@
+const STORAGE_KEY = 'credentials';
+
+export const saveCredentials = ({ secureStorage }, credentials) =>
+  secureStorage.setItem(STORAGE_KEY, JSON.stringify(credentials));
+
+export const removeCredentials = ({ secureStorage }) =>
+  secureStorage.removeItem(STORAGE_KEY);
+
+/**
+ * Returns the stored {accessToken, userId, role}, or null. The iOS keychain
+ * survives an uninstall, so credentials without the marker file are discarded.
+ */
+export const loadCredentials = async platform => {
+  const { files, secureStorage } = platform;
+  const markerPath = `${files.privateDirectory}/installed`;
+  if (!(await files.exists(markerPath))) {
+    await removeCredentials(platform);
+    await files.writeText(markerPath, 'installed');
+  }
+  return JSON.parse(await secureStorage.getItem(STORAGE_KEY));
+};

@@ -1,0 +1,133 @@
+import * as authApi from '../api/auth';
+import { createHttpClient } from '../api/client';
+import { logError } from '../utils/logError';
+import { memoizeByObject } from '../utils/memoizeByObject';
+import { createSerialQueue } from '../utils/serialQueue';
+import { createStore } from '../utils/store';
+import { closeAccount, openAccount, removeDeviceDatabase } from './account';
+import {
+  loadCredentials,
+  removeCredentials,
+  saveCredentials,
+} from './credentials';
+import { getLocaleStore } from './locale';
+import { setMe } from './queries/me';
+
+/**
+ * State: `status` is 'restoring', 'signedOut', 'signedIn' or 'storageError';
+ * `account` is the result of openAccount while signed in; `endReason` is why
+ * the last session ended: 'signedOut', 'expired', 'deleted' or null.
+ */
+const createSessionStore = platform => {
+  const store = createStore({
+    status: 'restoring',
+    account: null,
+    endReason: null,
+  });
+  // Transitions are serialized, so a sign-in waits for the previous clean-up.
+  const enqueue = createSerialQueue();
+  const publicHttp = createHttpClient({ server: platform.server });
+  const localeStore = getLocaleStore(platform);
+
+  const endSession = (account, reason) => {
+    if (account.isClosed) {
+      return Promise.resolve();
+    }
+    account.isClosed = true;
+    store.setState({ status: 'signedOut', account: null, endReason: reason });
+    return enqueue(async () => {
+      await closeAccount({ platform, account, reason });
+      await removeCredentials(platform);
+      if (reason === 'deleted') {
+        await removeDeviceDatabase({ platform, userId: account.userId });
+      }
+    }).catch(error => logError('endSession', error));
+  };
+
+  const activateAccount = async (credentials, user) => {
+    const account = await openAccount({
+      platform,
+      credentials,
+      onUnauthorized: expiredAccount => endSession(expiredAccount, 'expired'),
+    });
+    if (user) {
+      setMe(account, user);
+    }
+    store.setState({ status: 'signedIn', account, endReason: null });
+  };
+
+  // An unreadable keychain or database is not a sign-out: nothing is discarded.
+  const enqueueStorageTask = task =>
+    enqueue(task).catch(error => {
+      logError('openAccount', error);
+      store.setState({ status: 'storageError' });
+    });
+
+  /** Opens the stored session, if any. Safe to repeat; also waits for pending transitions. */
+  const restore = () =>
+    enqueueStorageTask(async () => {
+      if (['signedIn', 'signedOut'].includes(store.getState().status)) {
+        return;
+      }
+      await platform.files.prepareDirectories();
+      await localeStore.restore();
+      const credentials = await loadCredentials(platform);
+      if (credentials) {
+        await activateAccount(credentials);
+      } else {
+        store.setState({ status: 'signedOut' });
+      }
+    });
+
+  /** Signs in with the response of any route that returns a token. */
+  const startSession = ({ accessToken, user }) =>
+    enqueueStorageTask(async () => {
+      const credentials = { accessToken, userId: user.id, role: user.role };
+      await saveCredentials(platform, credentials);
+      await activateAccount(credentials, user);
+    });
+
+  /** Signs out on this phone, also when the server cannot be told. */
+  const signOut = () => {
+    const { account } = store.getState();
+    return Promise.all([
+      endSession(account, 'signedOut'),
+      // Without a response, the discarded token lapses at its idle timeout.
+      authApi.signOut(account.http).catch(() => {}),
+    ]);
+  };
+
+  /** Recovers from 'storageError' by discarding the device database. The diary stays. */
+  const resetDeviceDatabase = async () => {
+    await enqueueStorageTask(async () => {
+      const credentials = await loadCredentials(platform);
+      if (credentials) {
+        await removeDeviceDatabase({ platform, userId: credentials.userId });
+      }
+    });
+    await restore();
+  };
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    publicHttp,
+    restore,
+    startSession,
+    signOut,
+    resetDeviceDatabase,
+    signIn: async credentials =>
+      startSession(await authApi.signIn(publicHttp, credentials)),
+    register: async registration => {
+      const { language } = localeStore.getState();
+      await startSession(
+        await authApi.register(publicHttp, { ...registration, language }),
+      );
+    },
+    /** Ends the session of an account that the server has deleted. */
+    endDeletedSession: account => endSession(account, 'deleted'),
+  };
+};
+
+/** Returns the platform's session store, which screens and background tasks share. */
+export const getSessionStore = memoizeByObject(createSessionStore);
