@@ -15,7 +15,7 @@ import {
   persistQueries,
   restoreQueries,
 } from './queryClient';
-import { stopDeviceSync } from './sync/stopDeviceSync';
+import { stopDeviceSync } from './deviceSync';
 
 const getDatabaseName = userId => `device-${userId}.db`;
 

@@ -12,6 +12,7 @@ import {
 } from './credentials';
 import { getLocaleStore } from './locale';
 import { setMe } from './queries/me';
+import { createQueryClient } from './queryClient';
 
 /**
  * State: `status` is 'restoring', 'signedOut', 'signedIn' or 'storageError';
@@ -111,7 +112,9 @@ const createSessionStore = platform => {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
+    /** The clients of the screens that need no account. */
     publicHttp,
+    publicQueryClient: createQueryClient(),
     restore,
     startSession,
     signOut,

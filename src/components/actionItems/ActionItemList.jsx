@@ -1,0 +1,3 @@
+const ActionItemList = () => null;
+
+export default ActionItemList;

@@ -1,0 +1,3 @@
+const AddToCalendarButton = () => null;
+
+export default AddToCalendarButton;

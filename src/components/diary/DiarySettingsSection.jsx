@@ -1,0 +1,3 @@
+const DiarySettingsSection = () => null;
+
+export default DiarySettingsSection;

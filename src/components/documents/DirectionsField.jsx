@@ -1,0 +1,3 @@
+const DirectionsField = () => null;
+
+export default DirectionsField;

@@ -1,0 +1,3 @@
+const DocumentSync = () => null;
+
+export default DocumentSync;

@@ -1,0 +1,3 @@
+const OpenDirectionsButton = () => null;
+
+export default OpenDirectionsButton;

@@ -1,0 +1,3 @@
+const DeviceSync = () => null;
+
+export default DeviceSync;

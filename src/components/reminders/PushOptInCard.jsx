@@ -1,0 +1,3 @@
+const PushOptInCard = () => null;
+
+export default PushOptInCard;

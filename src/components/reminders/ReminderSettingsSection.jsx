@@ -1,0 +1,3 @@
+const ReminderSettingsSection = () => null;
+
+export default ReminderSettingsSection;

@@ -1,0 +1,29 @@
+import DocumentSync from '../components/documents/DocumentSync';
+import DeviceSync from '../components/reminders/DeviceSync';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useMeQuery } from '../hooks/useMe';
+import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
+import ProfileLoadingScreen from '../screens/auth/ProfileLoadingScreen';
+import RootStack from './RootStack';
+import { SCREENS_BY_PHASE, getAccountPhase } from './accountPhases';
+
+/** Shows the screens of the signed-in account's role and enrolment status. */
+const AccountRouter = () => {
+  useLiveUpdates();
+  useProfileLanguageSync();
+  const { data: me } = useMeQuery();
+
+  if (!me) {
+    return <RootStack screens={{ ProfileLoading: ProfileLoadingScreen }} />;
+  }
+
+  const phase = getAccountPhase(me);
+  return (
+    <RootStack key={phase} screens={SCREENS_BY_PHASE[phase]}>
+      <DeviceSync />
+      {phase !== 'coordinator' && <DocumentSync />}
+    </RootStack>
+  );
+};
+
+export default AccountRouter;

@@ -1,0 +1,3 @@
+export const PARTICIPANT_DOCUMENT_SCREENS = {};
+
+export const COORDINATOR_DOCUMENT_SCREENS = {};

@@ -1,0 +1,1 @@
+export const COORDINATOR_FAQ_SCREENS = {};

@@ -1,0 +1,3 @@
+const CoordinatorHomeScreen = () => null;
+
+export default CoordinatorHomeScreen;

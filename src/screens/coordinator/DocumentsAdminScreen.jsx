@@ -1,0 +1,3 @@
+const DocumentsAdminScreen = () => null;
+
+export default DocumentsAdminScreen;

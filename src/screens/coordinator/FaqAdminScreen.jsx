@@ -1,0 +1,3 @@
+const FaqAdminScreen = () => null;
+
+export default FaqAdminScreen;

@@ -1,0 +1,3 @@
+const ParticipantsScreen = () => null;
+
+export default ParticipantsScreen;

@@ -1,0 +1,3 @@
+const StudyVisitsScreen = () => null;
+
+export default StudyVisitsScreen;

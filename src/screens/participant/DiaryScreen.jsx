@@ -1,0 +1,3 @@
+const DiaryScreen = () => null;
+
+export default DiaryScreen;

@@ -1,0 +1,3 @@
+const DocumentsScreen = () => null;
+
+export default DocumentsScreen;

@@ -1,0 +1,3 @@
+const FaqsScreen = () => null;
+
+export default FaqsScreen;

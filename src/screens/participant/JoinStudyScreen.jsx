@@ -1,0 +1,3 @@
+const JoinStudyScreen = () => null;
+
+export default JoinStudyScreen;

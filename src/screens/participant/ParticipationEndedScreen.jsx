@@ -1,0 +1,3 @@
+const ParticipationEndedScreen = () => null;
+
+export default ParticipationEndedScreen;

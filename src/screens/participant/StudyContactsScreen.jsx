@@ -1,0 +1,3 @@
+const StudyContactsScreen = () => null;
+
+export default StudyContactsScreen;

@@ -1,0 +1,3 @@
+const TrialCardScreen = () => null;
+
+export default TrialCardScreen;

@@ -1,0 +1,3 @@
+const VisitDetailScreen = () => null;
+
+export default VisitDetailScreen;
