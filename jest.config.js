@@ -10,6 +10,7 @@ const TIME_ZONE_TEST = '<rootDir>/test/unit/timeZones.test.js';
 // These packages publish JSX, Flow or ES modules, which Node cannot load untransformed.
 const TRANSFORMED_PACKAGES = [
   'react-native',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -1,10 +1,14 @@
 import { createAppState } from './appState';
+import { createBackgroundFetch } from './backgroundFetch';
+import { createCalendar } from './calendar';
 import { createClipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { createDevice } from './device';
 import { createFiles } from './files';
 import { createLinks } from './links';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createPushGateway } from './pushGateway';
 import { createSecureStorage } from './secureStorage';
 import { createServer } from './server';
 import { createShare } from './share';
@@ -34,12 +38,16 @@ export const createStandInPlatform = ({
   const files = createFiles({ storage, server });
   return {
     appState: createAppState(),
+    backgroundFetch: createBackgroundFetch(),
+    calendar: createCalendar({ storage }),
     clipboard: createClipboard(),
     DateTimePicker,
     device: createDevice(deviceSettings),
     files,
     links: createLinks(),
     network,
+    notifications: createNotifications({ storage }),
+    pushGateway: createPushGateway(),
     secureStorage: createSecureStorage({ storage }),
     server,
     share: createShare({ files }),

@@ -1,11 +1,15 @@
 import { serverUrl } from '../../app.json';
 import { appState } from './appState';
+import { createBackgroundFetch } from './backgroundFetch';
+import { createCalendar } from './calendar';
 import { clipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { device } from './device';
 import { createFiles } from './files';
 import { links } from './links';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createPushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
 import { share } from './share';
@@ -16,12 +20,16 @@ export const createNativePlatform = () => {
   const files = createFiles();
   return {
     appState,
+    backgroundFetch: createBackgroundFetch(),
+    calendar: createCalendar(),
     clipboard,
     DateTimePicker,
     device,
     files,
     links,
     network: createNetwork(),
+    notifications: createNotifications(),
+    pushGateway: createPushGateway(),
     secureStorage,
     server: createServer(serverUrl),
     share,

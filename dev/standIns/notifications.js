@@ -1,0 +1,139 @@
+import { createStoredState } from './storedState';
+
+const MAX_TRIGGER_COUNT = 64;
+
+const INITIAL_STATE = {
+  isGranted: false,
+  isGrantedOnRequest: true,
+  requestCount: 0,
+  canScheduleExact: true,
+  exactAlarmSettingsOpenCount: 0,
+  channelName: null,
+  triggers: [],
+  displayed: [],
+  deliveryLog: [],
+  pendingPress: null,
+};
+
+const withoutId = (items, id) => items.filter(item => item.id !== id);
+
+const deliver = (state, { id, title, body, data }) => {
+  if (state.isGranted && state.channelName) {
+    const notification = { id, title, body, data };
+    state.displayed = [...withoutId(state.displayed, id), notification];
+    state.deliveryLog.push(notification);
+  }
+};
+
+const fireDueTriggers = (state, { includeInexact }) => {
+  const dueTriggers = state.triggers.filter(
+    ({ isArmed, isExact, timestamp }) =>
+      isArmed && timestamp <= Date.now() && (isExact || includeInexact),
+  );
+  state.triggers = state.triggers.filter(item => !dueTriggers.includes(item));
+  dueTriggers.forEach(trigger => deliver(state, trigger));
+};
+
+const addTrigger = (state, trigger) => {
+  if (trigger.timestamp <= Date.now()) {
+    throw new Error(`timestamp=${trigger.timestamp} must be in the future`);
+  }
+  // An exact trigger without the permission is listed, but never fires.
+  const isArmed = !trigger.isExact || state.canScheduleExact;
+  state.triggers = [
+    ...withoutId(state.triggers, trigger.id),
+    { ...trigger, isArmed },
+  ]
+    .sort((first, second) => first.timestamp - second.timestamp)
+    .slice(0, MAX_TRIGGER_COUNT);
+};
+
+const toPermissions = ({ isGranted, canScheduleExact }) => ({
+  isGranted,
+  canScheduleExact,
+});
+
+const toListedTrigger = ({ id, title, body, data, timestamp, isExact }) => ({
+  id,
+  title,
+  body,
+  data,
+  timestamp,
+  isExact,
+});
+
+/**
+ * An exact trigger fires as soon as Date.now() passes its timestamp. An inexact
+ * one stays pending until deliverLateTriggers().
+ */
+export const createNotifications = ({ storage }) => {
+  const storedState = createStoredState(
+    storage,
+    'notifications',
+    INITIAL_STATE,
+  );
+  let pressListener = null;
+
+  const update = change =>
+    storedState.update(state => {
+      fireDueTriggers(state, { includeInexact: false });
+      return change(state);
+    });
+
+  return {
+    getPermissions: async () => update(toPermissions),
+    requestPermission: async () =>
+      update(state => {
+        state.requestCount += 1;
+        state.isGranted = state.isGranted || state.isGrantedOnRequest;
+        return toPermissions(state);
+      }),
+    openExactAlarmSettings: async () =>
+      update(state => (state.exactAlarmSettingsOpenCount += 1)),
+    prepareChannel: async name => update(state => (state.channelName = name)),
+    listTriggers: async () =>
+      update(state => state.triggers.map(toListedTrigger)),
+    scheduleTrigger: async trigger =>
+      update(state => addTrigger(state, trigger)),
+    cancelTrigger: async id =>
+      update(state => (state.triggers = withoutId(state.triggers, id))),
+    listDisplayed: async () => update(state => state.displayed),
+    display: async notification =>
+      update(state => deliver(state, notification)),
+    cancelDisplayed: async id =>
+      update(state => (state.displayed = withoutId(state.displayed, id))),
+    cancelAll: async () =>
+      update(state => Object.assign(state, { triggers: [], displayed: [] })),
+    subscribeToPresses: listener => {
+      pressListener = listener;
+      const { pendingPress } = storedState.read();
+      if (pendingPress) {
+        update(state => (state.pendingPress = null));
+        listener(pendingPress);
+      }
+      return () => {
+        pressListener = null;
+      };
+    },
+
+    // Test controls.
+    getState: () => update(state => state),
+    /** Sets any of isGranted, isGrantedOnRequest and canScheduleExact. */
+    setPermissions: permissions =>
+      update(state => Object.assign(state, permissions)),
+    deliverLateTriggers: () =>
+      update(state => fireDueTriggers(state, { includeInexact: true })),
+    /** A force stop cancels the alarms while notifee still lists the triggers. */
+    disarmTriggers: () =>
+      update(state => state.triggers.forEach(item => (item.isArmed = false))),
+    /** With isAppRunning false, the press is delivered to the next launch. */
+    press: ({ id, data }, { isAppRunning = true } = {}) => {
+      const listener = isAppRunning ? pressListener : null;
+      update(state => {
+        state.displayed = withoutId(state.displayed, id);
+        state.pendingPress = listener ? null : data;
+      });
+      listener?.(data);
+    },
+  };
+};
