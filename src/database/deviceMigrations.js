@@ -3,5 +3,6 @@ export const DEVICE_MIGRATIONS = [
   [
     'CREATE TABLE query_cache (query_hash TEXT PRIMARY KEY, dehydrated_query TEXT NOT NULL)',
     'CREATE TABLE preferences (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
+    'CREATE TABLE calendar_links (event_id TEXT PRIMARY KEY, visit_id TEXT NOT NULL, calendar_id TEXT NOT NULL)',
   ],
 ];

@@ -63,7 +63,10 @@ export const planReminderChanges = options => {
       .map(({ id }) => ({ method: 'cancelTrigger', argument: id })),
     ...lateTriggers
       .filter(trigger => !isCurrent(trigger))
-      .map(({ id }) => ({ method: 'display', argument: remindersById.get(id) })),
+      .map(({ id }) => ({
+        method: 'display',
+        argument: remindersById.get(id),
+      })),
     ...planScheduling({ ...options, reminders: futureReminders }),
   ];
 };
