@@ -40,6 +40,7 @@ const appProject = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/support/jest/mockSafeArea.js',
   ],
   setupFilesAfterEnv: [
     ...sharedOptions.setupFilesAfterEnv,

@@ -16,6 +16,7 @@ const STATIC_DIRECTORIES = [
     '/fonts',
     'node_modules/@react-native-vector-icons/material-design-icons/fonts',
   ],
+  ['/sql.js', 'node_modules/sql.js/dist'],
   // Metro cannot bundle pdf.js, so the PDF stand-in loads it at run time.
   ['/pdfjs', 'node_modules/pdfjs-dist'],
   // The URL prefix that Metro gives to images that libraries import.
@@ -30,9 +31,15 @@ const serveScript = source => (request, response) => {
 const startServer = async ({ port, apiUrl, serveBundle }) => {
   const app = connect();
   const settings = JSON.stringify({ apiUrl });
-  app.use('/settings.js', serveScript(`globalThis.previewSettings = ${settings};`));
+  app.use(
+    '/settings.js',
+    serveScript(`globalThis.previewSettings = ${settings};`),
+  );
   STATIC_DIRECTORIES.forEach(([urlPath, directory]) =>
-    app.use(urlPath, serveStatic(path.join(metroConfig.projectRoot, directory))),
+    app.use(
+      urlPath,
+      serveStatic(path.join(metroConfig.projectRoot, directory)),
+    ),
   );
   app.use(serveBundle);
   const server = app.listen(port, '127.0.0.1');
@@ -77,4 +84,8 @@ const startBuiltPreview = ({ apiUrl, bundle }) =>
     serveBundle: connect().use(BUNDLE_PATH, serveScript(Buffer.from(bundle))),
   });
 
-module.exports = { buildPreviewBundle, startBuiltPreview, startWatchingPreview };
+module.exports = {
+  buildPreviewBundle,
+  startBuiltPreview,
+  startWatchingPreview,
+};

@@ -1,0 +1,24 @@
+const { defineConfig } = require('@playwright/test');
+
+const { getChromiumPath } = require('./test/support/e2e/chromiumPath');
+
+module.exports = defineConfig({
+  globalSetup: './test/support/e2e/globalSetup.js',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'states', testDir: 'test/states' },
+  ],
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180000,
+  expect: { timeout: 20000 },
+  use: {
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: getChromiumPath(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+});

@@ -1,0 +1,67 @@
+const { test: baseTest, expect } = require('@playwright/test');
+
+const { createClientAddress } = require('../server/apiClient');
+const { createFactories, getInstant } = require('../server/factories');
+const { captureState } = require('../states/captureState');
+const network = require('./network');
+const { PHONE_VIEWPORT, launchApp, ...phoneControls } = require('./phone');
+
+const createPhoneContext = (browser, { timeZone, locale, contextOptions }) =>
+  browser.newContext({
+    viewport: PHONE_VIEWPORT,
+    reducedMotion: 'reduce',
+    timezoneId: timeZone,
+    locale,
+    extraHTTPHeaders: { 'X-Forwarded-For': createClientAddress() },
+    ...contextOptions,
+  });
+
+const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
+  factories: ({}, provide) =>
+    provide(createFactories(process.env.TEST_API_URL)),
+
+  /** Opens the app in a new browser context and returns its page. Uncaught errors fail the test. */
+  openPhone: async ({ browser }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provide(
+      async ({
+        user,
+        timeZone = 'America/New_York',
+        locale = 'en-GB',
+        now,
+        beforeLaunch,
+        ...contextOptions
+      } = {}) => {
+        const context = await createPhoneContext(browser, {
+          timeZone,
+          locale,
+          contextOptions,
+        });
+        contexts.push(context);
+        context.on('weberror', event => pageErrors.push(event.error().stack));
+        if (now) {
+          await context.clock.install({ time: now });
+        }
+        const page = await context.newPage();
+        const session = await user?.createSession();
+        await launchApp(page, { session, beforeLaunch });
+        return page;
+      },
+    );
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});
+
+module.exports = {
+  test,
+  expect,
+  captureState,
+  getInstant,
+  ...network,
+  ...phoneControls,
+};
