@@ -1,8 +1,10 @@
 const { randomUUID } = require('node:crypto');
-const { tz } = require('@date-fns/tz');
-const { addDays, format } = require('date-fns');
 
-const { findInstants } = require('../../../src/utils/timeZones');
+const {
+  addDaysToDate,
+  findInstants,
+  toWallClock,
+} = require('../../../src/utils/timeZones');
 const { createApiClient } = require('./apiClient');
 
 const PASSWORD = 'correct horse battery';
@@ -10,10 +12,8 @@ const STUDY_TIME_ZONE = 'America/New_York';
 
 /** Returns the ISO instant of `time` ('09:00') in `timeZone`, `dayOffset` days from today. */
 const getInstant = (dayOffset, time, timeZone = STUDY_TIME_ZONE) => {
-  const zoneOptions = { in: tz(timeZone) };
-  const day = addDays(Date.now(), dayOffset, zoneOptions);
-  const date = format(day, 'yyyy-MM-dd', zoneOptions);
-  return new Date(findInstants({ date, time, timeZone })[0]).toISOString();
+  const date = addDaysToDate(toWallClock(Date.now(), timeZone).date, dayOffset);
+  return findInstants({ date, time }, timeZone)[0];
 };
 
 const createUser = async (apiUrl, fields) => {
