@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '../../theme';
+import Dialog from './Dialog';
+import HeaderButton from './HeaderButton';
+import ListRow from './ListRow';
+
+// iOS refuses to present a modal until the previous one is dismissed.
+const DISMISSAL_DELAY_MS = 80;
+
+/** `actions` is a list of `{label, icon, onPress, isDestructive, disabled}`. */
+export const ActionSheet = ({ actions, ...dialogProps }) => {
+  const runAction = onPress => {
+    dialogProps.onDismiss();
+    setTimeout(onPress, DISMISSAL_DELAY_MS);
+  };
+
+  return (
+    <Dialog {...dialogProps}>
+      <View style={styles.rows}>
+        {actions.map(({ label, onPress, ...rowProps }) => (
+          <ListRow
+            {...rowProps}
+            key={label}
+            title={label}
+            hasChevron={false}
+            onPress={() => runAction(onPress)}
+            style={styles.row}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+};
+
+/** A header button that opens an ActionSheet. */
+const ActionMenu = ({ title, label, actions }) => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const buttonLabel = label ?? t('common.moreOptions');
+  return (
+    <>
+      <HeaderButton
+        icon="ellipsis-horizontal"
+        label={buttonLabel}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        title={title ?? buttonLabel}
+        actions={actions}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -sizes.cardPadding },
+  row: { paddingVertical: 6 },
+});
+
+export default ActionMenu;

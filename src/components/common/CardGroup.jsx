@@ -1,0 +1,37 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
+
+import { sizes, spacing } from '../../theme';
+import Card from './Card';
+
+export const Divider = ({ style }) => <PaperDivider bold style={style} />;
+
+/** Padded custom content inside a CardGroup. */
+export const CardSection = ({ style, ...viewProps }) => (
+  <View {...viewProps} style={[styles.section, style]} />
+);
+
+/** One card with a divider between each pair of direct children. */
+const CardGroup = ({ children, style, ...viewProps }) => (
+  <Card {...viewProps} style={[styles.group, style]}>
+    {Children.toArray(children).map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider style={styles.divider} />}
+        {child}
+      </Fragment>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  group: { padding: 0, paddingVertical: 2, gap: 0 },
+  divider: { marginHorizontal: sizes.cardPadding },
+  section: {
+    paddingHorizontal: sizes.cardPadding,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
+  },
+});
+
+export default CardGroup;

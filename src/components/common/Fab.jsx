@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing, useTheme } from '../../theme';
+import GradientFill from './GradientFill';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const BORDER_RADIUS = 20;
+
+const Fab = ({ label, icon = 'add', ...touchableProps }) => (
+  <Touchable
+    {...touchableProps}
+    aria-label={label}
+    style={[
+      styles.fab,
+      { boxShadow: `0 6px 14px ${useTheme().colors.shadow}` },
+    ]}
+  >
+    <GradientFill borderRadius={BORDER_RADIUS} />
+    <Icon name={icon} size={30} color="onGradient" />
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  fab: {
+    width: 60,
+    height: 60,
+    marginRight: spacing.lg,
+    marginBottom: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BORDER_RADIUS,
+  },
+});
+
+export default Fab;

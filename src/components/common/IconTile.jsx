@@ -1,0 +1,64 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { radii, sizes, useTheme } from '../../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const Tile = ({ tone, size, borderRadius, ...viewProps }) => (
+  <View
+    {...viewProps}
+    style={[
+      styles.tile,
+      {
+        minWidth: size,
+        minHeight: size,
+        borderRadius,
+        backgroundColor: useTheme().tones[tone].background,
+      },
+    ]}
+  />
+);
+
+const getInitials = name => {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  return [first, ...rest.slice(-1)]
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+};
+
+export const Avatar = ({ name, tone = 'primary', size = sizes.iconTile }) => (
+  <Tile aria-hidden tone={tone} size={size} borderRadius={radii.field}>
+    <Text variant="bodyStrong" color={tone}>
+      {getInitials(name)}
+    </Text>
+  </Tile>
+);
+
+export const NumberBadge = ({ number, tone = 'primary' }) => (
+  <Tile
+    tone={tone}
+    size={Math.max(30, 22 * useWindowDimensions().fontScale)}
+    borderRadius={radii.full}
+  >
+    <Text variant="label" color={tone}>
+      {number}
+    </Text>
+  </Tile>
+);
+
+const IconTile = ({ icon, tone = 'primary', size = sizes.iconTile }) => (
+  <Tile
+    tone={tone}
+    size={size}
+    borderRadius={(size * radii.field) / sizes.iconTile}
+  >
+    <Icon name={icon} size={size / 2} color={tone} />
+  </Tile>
+);
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});
+
+export default IconTile;

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme } from '../../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const StatusChip = ({ label, tone = 'primary', icon, style }) => (
+  <View
+    style={[
+      styles.chip,
+      { backgroundColor: useTheme().tones[tone].background },
+      style,
+    ]}
+  >
+    {icon && <Icon name={icon} size={14} color={tone} />}
+    <Text variant="chip" color={tone} style={styles.label}>
+      {label}
+    </Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radii.hero,
+  },
+  label: { flexShrink: 1 },
+});
+
+export default StatusChip;
