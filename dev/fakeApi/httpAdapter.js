@@ -14,9 +14,11 @@ const createRequest = (baseUrl, config) => {
   };
 };
 
-/** Serialises as a server does, so that the client shares no object with the store. */
+/** Serialises as the server does, which omits a zero fraction from an instant. */
 const serializeBody = (data = '') =>
-  typeof data === 'string' ? data : JSON.stringify(data);
+  typeof data === 'string'
+    ? data
+    : JSON.stringify(data).replace(/(T\d\d:\d\d:\d\d)\.000Z"/g, '$1Z"');
 
 /** Creates an axios adapter that passes each request to sendRequest. */
 export const createHttpAdapter = (baseUrl, sendRequest) => async config => {
