@@ -23,6 +23,7 @@ const QueryList = ({
   header,
   empty,
   hasFab,
+  hasHero,
   ...flashListProps
 }) => {
   const refreshProps = usePullToRefresh(query.refetch);
@@ -49,7 +50,9 @@ const QueryList = ({
           {header}
         </View>
       }
-      ListEmptyComponent={hasData ? empty : <QueryPlaceholder query={query} />}
+      ListEmptyComponent={
+        hasData ? empty : <QueryPlaceholder query={query} hasHero={hasHero} />
+      }
       ListFooterComponent={
         query.isFetchingNextPage ? (
           <View style={styles.footer}>
