@@ -1,6 +1,7 @@
 import { createAppState } from './appState';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createCalendar } from './calendar';
+import { createBiometrics } from './biometrics';
 import { createClipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { createDevice } from './device';
@@ -9,6 +10,7 @@ import { createLinks } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPushGateway } from './pushGateway';
+import { createPdfExport } from './pdfExport';
 import { createSecureStorage } from './secureStorage';
 import { createServer } from './server';
 import { createShare } from './share';
@@ -40,6 +42,7 @@ export const createStandInPlatform = ({
     appState: createAppState(),
     backgroundFetch: createBackgroundFetch(),
     calendar: createCalendar({ storage }),
+    biometrics: createBiometrics({ storage }),
     clipboard: createClipboard(),
     DateTimePicker,
     device: createDevice(deviceSettings),
@@ -48,6 +51,7 @@ export const createStandInPlatform = ({
     network,
     notifications: createNotifications({ storage }),
     pushGateway: createPushGateway(),
+    pdfExport: createPdfExport({ files }),
     secureStorage: createSecureStorage({ storage }),
     server,
     share: createShare({ files }),

@@ -2,6 +2,7 @@ import { serverUrl } from '../../app.json';
 import { appState } from './appState';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createCalendar } from './calendar';
+import { createBiometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { device } from './device';
@@ -10,6 +11,7 @@ import { links } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPushGateway } from './pushGateway';
+import { createPdfExport } from './pdfExport';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
 import { share } from './share';
@@ -22,6 +24,7 @@ export const createNativePlatform = () => {
     appState,
     backgroundFetch: createBackgroundFetch(),
     calendar: createCalendar(),
+    biometrics: createBiometrics(),
     clipboard,
     DateTimePicker,
     device,
@@ -30,6 +33,7 @@ export const createNativePlatform = () => {
     network: createNetwork(),
     notifications: createNotifications(),
     pushGateway: createPushGateway(),
+    pdfExport: createPdfExport(),
     secureStorage,
     server: createServer(serverUrl),
     share,

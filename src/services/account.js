@@ -8,7 +8,7 @@ import { loadPreferences } from '../database/preferences';
 import { deleteCachedQueries } from '../database/queryCache';
 import { logError } from '../utils/logError';
 import { createStore } from '../utils/store';
-import { closeDiary } from './diary/closeDiary';
+import { closeDiary } from './diary/diary';
 import { clearDocuments } from './documents/clearDocuments';
 import {
   createQueryClient,
@@ -76,7 +76,7 @@ export const closeAccount = async ({ platform, account, reason }) => {
     cancelQueries: () => account.queryClient.cancelQueries(),
     stopDeviceSync: () => stopDeviceSync({ platform, account, reason }),
     clearDocuments: () => clearDocuments({ platform, account }),
-    closeDiary: () => closeDiary({ platform, account }),
+    closeDiary: () => closeDiary({ platform, userId: account.userId }),
     deleteCachedQueries: () => deleteCachedQueries(account.database),
     closeDatabase: () => account.database.close(),
   };
