@@ -1,0 +1,66 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+
+from trialside import health
+from trialside.accounts.router import router as accounts_router
+from trialside.clock import Clock, get_utc_now
+from trialside.context import AppContext
+from trialside.database import Database
+from trialside.error_handlers import ErrorResponse, register_error_handlers
+from trialside.events.hub import EventHub
+from trialside.events.listener import forward_events
+from trialside.events.router import router as events_router
+from trialside.gateways.protocols import Gateways
+from trialside.no_store import NoStoreMiddleware
+from trialside.settings import Settings
+from trialside.studies.router import router as studies_router
+
+ROUTERS = [
+    health.router,
+    accounts_router,
+    studies_router,
+    events_router,
+]
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+    503: {"model": ErrorResponse, "description": "A dependency is unavailable"},
+}
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    listener = asyncio.create_task(forward_events(context.database, context.event_hub))
+    yield
+    listener.cancel()
+    await asyncio.wait([listener])
+    await context.database.close_connections()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a context, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Trialside",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    app.add_middleware(NoStoreMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_now) -> FastAPI:
+    app = create_api()
+    database = Database(settings.database_url, pool_size=settings.database_pool_size)
+    app.state.context = AppContext(settings, gateways, clock, database, EventHub())
+    return app

@@ -1,0 +1,94 @@
+"""The declarative base and the connection pools."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from typing import Any, ClassVar, Literal
+
+from sqlalchemy import URL, DateTime, MetaData, NullPool, Text, make_url
+from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC", "connect_timeout": 5}
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        Literal: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB(none_as_null=True),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, **options: Any) -> AsyncEngine:
+    # hide_parameters keeps users' text and password hashes out of exception messages.
+    return create_async_engine(
+        parse_database_url(database_url),
+        connect_args=CONNECTION_ARGUMENTS,
+        hide_parameters=True,
+        **options,
+    )
+
+
+class Database:
+    """The pools of one API process.
+
+    Reads use an AUTOCOMMIT pool: it saves the BEGIN and ROLLBACK round trips, and a ROLLBACK
+    would discard psycopg's prepared statements.
+    """
+
+    def __init__(self, database_url: str, *, pool_size: int) -> None:
+        self.engine = create_database_engine(database_url, pool_size=pool_size, max_overflow=0)
+        self.autocommit_engine = create_database_engine(
+            database_url,
+            pool_size=pool_size,
+            max_overflow=0,
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+        )
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.create_read_session = async_sessionmaker(self.autocommit_engine)
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()
+        await self.autocommit_engine.dispose()
+
+
+@asynccontextmanager
+async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Yield an unpooled session, for commands and tasks that run in their own event loop."""
+    engine = create_database_engine(database_url, poolclass=NullPool)
+    async with engine.connect() as connection:
+        db_session = AsyncSession(connection, expire_on_commit=False)
+        async with db_session:
+            yield db_session
+
+
+async def insert_if_absent(db_session: AsyncSession, model: type[Base], **values: Any) -> bool:
+    """Insert one row; return False if it conflicts with any unique constraint.
+
+    A concurrent insert of the same key blocks until the other transaction ends.
+    """
+    statement = insert(model).on_conflict_do_nothing().returning(*model.__table__.primary_key)
+    connection = await db_session.connection()
+    return (await connection.execute(statement, values)).first() is not None

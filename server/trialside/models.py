@@ -1,0 +1,13 @@
+"""Imports every model module, so that metadata is complete for Alembic and the tests."""
+
+import trialside.accounts.models
+import trialside.audit.models
+import trialside.enrolments.models
+import trialside.notifications.models
+import trialside.outbox.models
+import trialside.studies.models
+import trialside.visit_templates.models
+import trialside.visits.models  # noqa: F401
+from trialside.database import Base
+
+metadata = Base.metadata
