@@ -1,0 +1,21 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['Study'][]>} */
+export const fetchStudies = async http =>
+  (await http.get('/studies')).data.items;
+
+/** @returns {Promise<Schemas['Study']>} */
+export const fetchStudy = async (http, studyId) =>
+  (await http.get(`/studies/${studyId}`)).data;
+
+/** @returns {Promise<Schemas['StudySummary']>} */
+export const fetchStudySummary = async (http, studyId) =>
+  (await http.get(`/studies/${studyId}/summary`)).data;
+
+/** @returns {Promise<Schemas['Study']>} */
+export const createStudy = async (http, study) =>
+  (await http.post('/studies', study)).data;
+
+/** @returns {Promise<Schemas['Study']>} */
+export const updateStudy = async (http, { id, ...changes }) =>
+  (await http.patch(`/studies/${id}`, changes)).data;

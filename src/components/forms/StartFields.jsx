@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { toEpochMs } from '../../utils/timeZones';
+import { createStartFromWallClock, listStartInstants } from '../../utils/visitStart';
+import { CardGroup, Columns, DateField, Field, RadioRow, Stack, TimeField } from '../common';
+
+const OCCURRENCES = ['first', 'second'];
+
+const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
+  const { t } = useTranslation();
+  const time = useFormatters().formatTime(start.time);
+  const label = t('coordinator.start.repeated', { time });
+  return (
+    <Field label={label}>
+      <CardGroup role="radiogroup" aria-label={label}>
+        {OCCURRENCES.map((occurrence, index) => (
+          <RadioRow
+            key={occurrence}
+            title={t(`coordinator.start.${occurrence}`, { time })}
+            subtitle={t(`coordinator.start.${occurrence}Detail`)}
+            isSelected={toEpochMs(start.startsAt) === toEpochMs(instants[index])}
+            disabled={disabled}
+            onPress={() => onChange({ ...start, startsAt: instants[index] })}
+          />
+        ))}
+      </CardGroup>
+    </Field>
+  );
+};
+
+/**
+ * The date and time of a visit in timeZone. It refuses a time that DST skips,
+ * and asks which is meant when DST repeats one.
+ *
+ * @param props.value A start as defined in utils/visitStart.js.
+ */
+const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
+  const { t } = useTranslation();
+  const { formatZoneName } = useFormatters();
+  const instants = listStartInstants(value, timeZone);
+  const isNonexistent = value.date && value.time && instants.length === 0;
+
+  const changePart = name => partValue => {
+    if (partValue !== value[name]) {
+      onChange(createStartFromWallClock({ ...value, [name]: partValue }, timeZone));
+    }
+  };
+
+  return (
+    <Field error={isNonexistent ? t('coordinator.start.nonexistent') : error} hint={hint}>
+      <Stack>
+        <Columns>
+          <DateField label={t('coordinator.start.date')} value={value.date} onChange={changePart('date')} disabled={disabled} />
+          <TimeField
+            label={t('coordinator.start.time', { zone: formatZoneName(timeZone) })}
+            value={value.time}
+            onChange={changePart('time')}
+            disabled={disabled}
+          />
+        </Columns>
+        {instants.length > 1 && <OccurrenceChoice start={value} instants={instants} onChange={onChange} disabled={disabled} />}
+      </Stack>
+    </Field>
+  );
+};
+
+export default StartFields;
