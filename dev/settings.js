@@ -19,10 +19,25 @@ const loadSettings = () => ({
   ...process.env,
 });
 
+/** Returns the settings for the Python processes, or exits if they could not start. */
+const loadServerSettings = () => {
+  const settings = loadSettings();
+  if (!fs.existsSync(PYTHON_PATH)) {
+    exitWithMessage('server/.venv is missing: run "npm run setup:server".');
+  }
+  if (!settings.DATABASE_URL) {
+    exitWithMessage(
+      'DATABASE_URL is not set: copy .env.example to .env and enter your PostgreSQL address.',
+    );
+  }
+  return settings;
+};
+
 module.exports = {
   PROJECT_DIRECTORY,
   PYTHON_PATH,
   SERVER_DIRECTORY,
   exitWithMessage,
+  loadServerSettings,
   loadSettings,
 };

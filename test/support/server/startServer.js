@@ -5,7 +5,7 @@ const { createInterface } = require('node:readline');
 const {
   PYTHON_PATH,
   SERVER_DIRECTORY,
-  loadSettings,
+  loadServerSettings,
 } = require('../../../dev/settings');
 
 /**
@@ -19,10 +19,10 @@ const {
 const startServer = async ({ hasWorker = false } = {}) => {
   const serverProcess = spawn(
     PYTHON_PATH,
-    ['-m', 'dev.test_server', ...(hasWorker ? ['--worker'] : [])],
+    ['-m', 'dev.e2e_server', ...(hasWorker ? ['--worker'] : [])],
     {
       cwd: SERVER_DIRECTORY,
-      env: loadSettings(),
+      env: loadServerSettings(),
       stdio: ['pipe', 'pipe', 'inherit'],
       detached: true,
     },
@@ -31,7 +31,7 @@ const startServer = async ({ hasWorker = false } = {}) => {
   const [url] = await Promise.race([
     once(createInterface({ input: serverProcess.stdout }), 'line'),
     exited.then(([exitCode]) => {
-      throw new Error(`dev.test_server exited with code ${exitCode}`);
+      throw new Error(`dev.e2e_server exited with code ${exitCode}`);
     }),
   ]);
   return {
