@@ -54,6 +54,8 @@ const setOffline = async (page, isOffline) => {
   const previewPattern = `${process.env.TEST_PREVIEW_URL}/**`;
   await context.unroute(previewPattern);
   if (isOffline) {
+    // Chromium treats a page that a route served as public, so it asks before reaching loopback.
+    await context.grantPermissions(['local-network-access']);
     await context.route(previewPattern, async route =>
       route.fulfill({ response: await route.fetch() }),
     );
