@@ -9,7 +9,7 @@ import { useNow } from '../useNow';
 import { useOwnVisits } from '../useOwnVisits';
 import { useDiaryOverview } from './useDiaryQueries';
 
-/** The Share View's dates: those of a preset, or of the preset 'custom'. */
+/** The Share View's dates: a preset's, or the user's own, with no `preset`. */
 export const useShareRange = (initialPreset = 'sinceLastVisit') => {
   const { getDate } = useFormatters();
   const today = getDate(useNow());
@@ -19,16 +19,12 @@ export const useShareRange = (initialPreset = 'sinceLastVisit') => {
 
   const lastVisitDate = findLastVisitDate({ visits, today, getDate });
   const presetRanges = getPresetRanges({ ...overview, today, lastVisitDate });
-  const range = selection.range ?? presetRanges[selection.preset];
-  const selectRange = customRange =>
-    setSelection({ preset: 'custom', range: customRange });
 
   return {
-    range,
+    range: selection.range ?? presetRanges[selection.preset],
     preset: selection.preset,
     hasLastVisit: lastVisitDate !== null,
-    selectRange,
-    selectPreset: preset =>
-      preset === 'custom' ? selectRange(range) : setSelection({ preset }),
+    selectRange: range => setSelection({ range }),
+    selectPreset: preset => setSelection({ preset }),
   };
 };

@@ -33,8 +33,8 @@ export const removeRepeatedEntries = entries => {
 /** Returns list rows: a `{date}` row before each day's `{entry}` rows. */
 export const groupEntriesByDay = entries =>
   entries.flatMap((entry, index) => {
-    const entryRow = { kind: 'entry', key: entry.id, entry };
+    const entryRow = { id: entry.id, type: 'entry', entry };
     return entry.date === entries[index - 1]?.date
       ? [entryRow]
-      : [{ kind: 'day', key: `day:${entry.id}`, date: entry.date }, entryRow];
+      : [{ id: `day:${entry.id}`, type: 'day', date: entry.date }, entryRow];
   });

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEntryEditor } from '../../hooks/diary/useEntryEditor';
+import { Button, HeaderButton, Notice, Screen } from '../common';
+import DiaryGate from './DiaryGate';
+import EntryFields from './EntryFields';
+import PrivacyNotice from './PrivacyNotice';
+import SuggestionChips from './SuggestionChips';
+
+/** `entry` is null for a new entry. The form is outside the gate, so locking keeps it. */
+const EntryEditor = ({ title, entry, draft, suggestions, defaultType }) => {
+  const { t } = useTranslation();
+  const { form, values, errorMessage, save, confirmDelete } = useEntryEditor({
+    entry,
+    draft,
+    defaultType,
+  });
+
+  const applySuggestion = suggestion => {
+    form.setValue('type', suggestion.type);
+    form.setValue('title', suggestion.title, { shouldValidate: true });
+    form.setValue('dose', suggestion.dose ?? '');
+  };
+
+  const deleteButton = entry && (
+    <HeaderButton
+      icon="trash-outline"
+      label={t('diary.editor.delete')}
+      onPress={confirmDelete}
+    />
+  );
+  const footer = (
+    <>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <Button label={t('common.save')} onPress={save} />
+    </>
+  );
+
+  return (
+    <DiaryGate title={title}>
+      <Screen title={title} actions={deleteButton} footer={footer}>
+        {draft && (
+          <Notice
+            tone="accent"
+            icon="create-outline"
+            message={t('diary.editor.draftRestored')}
+          />
+        )}
+        {suggestions.length > 0 && (
+          <SuggestionChips
+            suggestions={suggestions}
+            onSelect={applySuggestion}
+          />
+        )}
+        <EntryFields form={form} values={values} />
+        <PrivacyNotice />
+      </Screen>
+    </DiaryGate>
+  );
+};
+
+export default EntryEditor;
