@@ -6,8 +6,11 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import App from './src/App';
 import { createNativePlatform } from './src/platform';
+import { registerBackgroundSync } from './src/services/backgroundSync';
 
 const platform = createNativePlatform();
+
+registerBackgroundSync(platform);
 
 const Root = () => <App platform={platform} />;
 

@@ -10,6 +10,7 @@ import {
 import { COORDINATOR_FAQ_SCREENS } from './screens/faqs';
 import { PARTICIPANT_SCREENS } from './screens/participant';
 import { PROTOCOL_SCREENS } from './screens/protocol';
+import { REMINDER_SCREENS } from './screens/reminders';
 import { SETTINGS_SCREENS } from './screens/settings';
 
 export const SCREENS_BY_PHASE = {
@@ -19,11 +20,13 @@ export const SCREENS_BY_PHASE = {
     ...COORDINATOR_DOCUMENT_SCREENS,
     ...COORDINATOR_FAQ_SCREENS,
     ...SETTINGS_SCREENS,
+    ...REMINDER_SCREENS,
   },
   unenrolled: {
     JoinStudy: JoinStudyScreen,
     ...DIARY_SCREENS,
     ...SETTINGS_SCREENS,
+    ...REMINDER_SCREENS,
   },
   enrolled: {
     ...PARTICIPANT_SCREENS,
@@ -31,12 +34,14 @@ export const SCREENS_BY_PHASE = {
     ...PARTICIPANT_DOCUMENT_SCREENS,
     ...DIARY_SCREENS,
     ...SETTINGS_SCREENS,
+    ...REMINDER_SCREENS,
     JoinStudy: JoinStudyScreen,
   },
   withdrawn: {
     ParticipationEnded: ParticipationEndedScreen,
     ...DIARY_SCREENS,
     ...SETTINGS_SCREENS,
+    ...REMINDER_SCREENS,
     JoinStudy: JoinStudyScreen,
   },
 };

@@ -1,3 +1,115 @@
-const PushOptInCard = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMe } from '../../hooks/useMe';
+import { usePreference } from '../../hooks/usePreference';
+import {
+  OPT_IN_ANSWERED_PREFERENCE,
+  usePushProblem,
+  useSavePushSettings,
+} from '../../hooks/usePushSettings';
+import { getErrorMessage } from '../../utils/errorMessages';
+import {
+  Button,
+  CardGroup,
+  CardSection,
+  CheckboxRow,
+  Columns,
+  ListCard,
+  ListRow,
+  Notice,
+} from '../common';
+
+const Actions = ({ onDismiss, ...buttonProps }) => {
+  const { t } = useTranslation();
+  return (
+    <Columns>
+      <Button variant="tonal" label={t('common.notNow')} onPress={onDismiss} />
+      <Button {...buttonProps} />
+    </Columns>
+  );
+};
+
+const OptIn = ({ onDismiss }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const save = useSavePushSettings();
+  const [showDetails, setShowDetails] = useState(
+    useMe().showNotificationDetails,
+  );
+  return (
+    <CardGroup>
+      <ListRow
+        icon="notifications-outline"
+        tone="accent"
+        title={t('reminders.optIn.title')}
+        subtitle={t('reminders.optIn.message')}
+      />
+      <CheckboxRow
+        title={t('reminders.settings.showDetails')}
+        subtitle={t(
+          `reminders.settings.showDetails${showDetails ? 'On' : 'Off'}`,
+        )}
+        value={showDetails}
+        onValueChange={setShowDetails}
+      />
+      <CardSection>
+        {save.isError && (
+          <Notice tone="error" message={getErrorMessage(save.error)} />
+        )}
+        <Actions
+          label={t('reminders.optIn.turnOn')}
+          loading={save.isPending}
+          disabled={isOffline}
+          onDismiss={onDismiss}
+          onPress={() =>
+            save.mutate({
+              pushEnabled: true,
+              showNotificationDetails: showDetails,
+            })
+          }
+        />
+      </CardSection>
+    </CardGroup>
+  );
+};
+
+/** Offers reminders until that is answered, then warns if this phone cannot deliver them. */
+const PushOptInCard = () => {
+  const { pushEnabled } = useMe();
+  const problem = usePushProblem();
+  const [isAnswered, setIsAnswered] = usePreference(
+    OPT_IN_ANSWERED_PREFERENCE,
+    false,
+  );
+  const [dismissedName, setDismissedName] = usePreference(
+    'dismissedPushProblem',
+    null,
+  );
+
+  if (!pushEnabled && !isAnswered) {
+    return <OptIn onDismiss={() => setIsAnswered(true)} />;
+  }
+  if (!problem || problem.name === dismissedName) {
+    return null;
+  }
+  return (
+    <ListCard
+      alignTop
+      icon="warning-outline"
+      tone="warning"
+      title={problem.title}
+      subtitle={problem.message}
+      footer={
+        <Actions
+          label={problem.actionLabel}
+          onPress={problem.onAction}
+          onDismiss={() => setDismissedName(problem.name)}
+        />
+      }
+    />
+  );
+};
 
 export default PushOptInCard;

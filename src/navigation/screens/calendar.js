@@ -1,1 +1,3 @@
-export const CALENDAR_SCREENS = {};
+import CalendarSyncScreen from '../../screens/participant/CalendarSyncScreen';
+
+export const CALENDAR_SCREENS = { CalendarSync: CalendarSyncScreen };

@@ -13,12 +13,15 @@ export const readVisitId = (event, userId) => {
   return accountTag === getAccountTag(userId) ? visitId : null;
 };
 
+export const getDetailLines = visit => [
+  visit.studyName,
+  ...visit.instructions.map(({ text }) => `• ${text}`),
+];
+
 /** Without showDetails the event names no study, visit title or instruction. */
 export const buildEventContent = (visit, { userId, showDetails, language }) => {
   const t = i18n.getFixedT(language, null, 'calendar.event');
-  const detailLines = showDetails
-    ? [visit.studyName, ...visit.instructions.map(({ text }) => `• ${text}`)]
-    : [];
+  const detailLines = showDetails ? getDetailLines(visit) : [];
   const marker = `[trialside:${getAccountTag(userId)}:${visit.id}]`;
   return {
     title: showDetails ? visit.title : t('title'),

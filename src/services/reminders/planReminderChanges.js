@@ -1,34 +1,21 @@
+import { findOutdated, hasSameText } from './findOutdated';
+
 /** Android documents 50 pending triggers; iOS keeps 64. */
-export const MAX_TRIGGER_COUNT = 50;
+const MAX_TRIGGER_COUNT = 50;
 
-const indexById = items => new Map(items.map(item => [item.id, item]));
+const findById = (items, id) => items.find(item => item.id === id);
 
-export const hasSameText = (first, second) =>
-  first.title === second.title && first.body === second.body;
+const toCalls = (method, values) =>
+  values.map(argument => ({ method, argument }));
 
-const planScheduling = ({ reminders, triggers, isExact, shouldRearm }) => {
-  const triggersById = indexById(triggers);
-  return reminders
-    .filter(reminder => {
-      const trigger = triggersById.get(reminder.id);
-      const isCurrent =
-        trigger?.isExact === isExact && hasSameText(trigger, reminder);
-      return shouldRearm || !isCurrent;
-    })
-    .map(reminder => ({
-      method: 'scheduleTrigger',
-      argument: { ...reminder, isExact },
-    }));
+const getIds = items => items.map(({ id }) => id);
+
+const isScheduled = (expected, triggers) => {
+  const trigger = findById(triggers, expected.id);
+  return (
+    trigger?.isExact === expected.isExact && hasSameText(trigger, expected)
+  );
 };
-
-const planTrayRemovals = (displayed, remindersById) =>
-  displayed
-    .filter(({ data }) => data.type === 'reminder')
-    .filter(notification => {
-      const reminder = remindersById.get(notification.id);
-      return !reminder || !hasSameText(notification, reminder);
-    })
-    .map(({ id }) => ({ method: 'cancelDisplayed', argument: id }));
 
 /**
  * Returns the calls of the notifications adapter that make the pending triggers
@@ -42,31 +29,39 @@ const planTrayRemovals = (displayed, remindersById) =>
  *   stop they are still listed, but never fire.
  * @returns {{method: string, argument: *}[]}
  */
-export const planReminderChanges = options => {
-  const { reminders, triggers, displayed, now } = options;
-  const remindersById = indexById(reminders);
-  const lateTriggers = triggers.filter(
-    ({ id, timestamp }) => timestamp <= now && remindersById.has(id),
+export const planReminderChanges = ({
+  reminders,
+  triggers,
+  displayed,
+  now,
+  isExact,
+  shouldRearm,
+}) => {
+  const lateReminders = reminders.filter(
+    ({ id, timestamp }) => timestamp <= now && findById(triggers, id),
   );
-  const isCurrent = trigger =>
-    hasSameText(trigger, remindersById.get(trigger.id));
-  const retainedTriggers = lateTriggers.filter(isCurrent);
-  const futureReminders = reminders
+  const rewordedReminders = findOutdated(lateReminders, triggers);
+  const retainedReminders = lateReminders.filter(
+    reminder => !rewordedReminders.includes(reminder),
+  );
+  const futureTriggers = reminders
     .filter(({ timestamp }) => timestamp > now)
-    .slice(0, MAX_TRIGGER_COUNT - retainedTriggers.length);
-  const expectedById = indexById([...retainedTriggers, ...futureReminders]);
+    .slice(0, MAX_TRIGGER_COUNT - retainedReminders.length)
+    .map(reminder => ({ ...reminder, isExact }));
+  const expectedIds = getIds([...retainedReminders, ...futureTriggers]);
 
   return [
-    ...planTrayRemovals(displayed, remindersById),
-    ...triggers
-      .filter(({ id }) => !expectedById.has(id))
-      .map(({ id }) => ({ method: 'cancelTrigger', argument: id })),
-    ...lateTriggers
-      .filter(trigger => !isCurrent(trigger))
-      .map(({ id }) => ({
-        method: 'display',
-        argument: remindersById.get(id),
-      })),
-    ...planScheduling({ ...options, reminders: futureReminders }),
+    ...toCalls('cancelDisplayed', getIds(findOutdated(displayed, reminders))),
+    ...toCalls(
+      'cancelTrigger',
+      getIds(triggers).filter(id => !expectedIds.includes(id)),
+    ),
+    ...toCalls('display', rewordedReminders),
+    ...toCalls(
+      'scheduleTrigger',
+      futureTriggers.filter(
+        trigger => shouldRearm || !isScheduled(trigger, triggers),
+      ),
+    ),
   ];
 };

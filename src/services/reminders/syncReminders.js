@@ -13,7 +13,7 @@ export const syncReminders = async (
   const changes = planReminderChanges({
     reminders: buildReminders({ ...reminderOptions, now }),
     triggers,
-    displayed,
+    displayed: displayed.filter(({ data }) => data.type === 'reminder'),
     now,
     isExact,
     shouldRearm,

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCalendarSync } from '../../hooks/useCalendarSync';
+import { useNow } from '../../hooks/useNow';
+import { useOwnVisits } from '../../hooks/useOwnVisits';
+import { hasVisitEnded } from '../../utils/visits';
+import { Notice } from '../common';
+
+/** Warns on Plan when calendar events that the participant relies on cannot be kept right. */
+const CalendarWarning = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const visits = useOwnVisits().data ?? [];
+  const { problem, settings, status } = useCalendarSync();
+  const hasFutureEvent = visits.some(
+    visit => !hasVisitEnded(visit, now) && status.visitIds.includes(visit.id),
+  );
+  if (!problem || !(settings.isEnabled || hasFutureEvent)) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('calendar.planWarning.title')}
+      actionLabel={t('calendar.planWarning.action')}
+      onAction={() => navigation.navigate('CalendarSync')}
+    />
+  );
+};
+
+export default CalendarWarning;

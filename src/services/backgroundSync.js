@@ -1,0 +1,25 @@
+import { logError } from '../utils/logError';
+import { syncDevice } from './deviceSync';
+import { getLocaleStore } from './locale';
+import { getSessionStore } from './session';
+import { refetchSyncInputs } from './sync/syncInputs';
+
+const runBackgroundSync = async platform => {
+  const session = getSessionStore(platform);
+  await session.restore();
+  const { account } = session.getState();
+  if (account?.role !== 'participant') {
+    return;
+  }
+  getLocaleStore(platform).refresh();
+  await refetchSyncInputs(account);
+  await syncDevice({ platform, account });
+  // Waits for the clean-up that a 401 response has started.
+  await session.restore();
+};
+
+/** Registers the periodic sync, which needs no mounted component. Never rejects. */
+export const registerBackgroundSync = platform =>
+  platform.backgroundFetch
+    .registerTask(() => runBackgroundSync(platform))
+    .catch(error => logError('registerBackgroundSync', error));

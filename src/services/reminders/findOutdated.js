@@ -1,0 +1,13 @@
+export const hasSameText = (first, second) =>
+  first.title === second.title && first.body === second.body;
+
+/** Returns the notifications that `expected` lacks or words differently. */
+export const findOutdated = (notifications, expected) =>
+  notifications.filter(
+    notification =>
+      !expected.some(
+        candidate =>
+          candidate.id === notification.id &&
+          hasSameText(candidate, notification),
+      ),
+  );
