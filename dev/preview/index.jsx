@@ -1,6 +1,7 @@
 import { AppRegistry, AppState } from 'react-native';
 
 import App from '../../src/App';
+import { registerBackgroundSync } from '../../src/services/backgroundSync';
 import { getSessionStore } from '../../src/services/session';
 import { createStandInPlatform } from '../standIns';
 import { setFontScale } from './fontScale';
@@ -45,6 +46,7 @@ const startPreview = async () => {
     ...[...document.fonts].map(font => font.load()),
   ]);
   const platform = createBrowserPlatform(storage);
+  registerBackgroundSync(platform);
   const parameters = new URLSearchParams(location.search);
   setFontScale(Number(parameters.get('fontScale') ?? 1));
 

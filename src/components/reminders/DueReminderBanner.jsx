@@ -6,8 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatVisitTime } from '../../services/reminders/buildReminders';
 import { radii, spacing, useTheme } from '../../theme';
-import { Button, Columns, IconText, Stack, Text } from '../common';
-import { useAnnouncement } from '../common/useAnnouncement';
+import {
+  Button,
+  Columns,
+  IconText,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../common';
 
 /**
  * Stays above the current screen until it is answered. It is not a Dialog,

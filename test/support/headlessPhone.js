@@ -1,0 +1,94 @@
+import { createFakeApi } from '../../dev/fakeApi';
+import { createStandInPlatform } from '../../dev/standIns';
+import { createMemoryStorage } from '../../dev/standIns/storage';
+import { registerBackgroundSync } from '../../src/services/backgroundSync';
+import { updateCalendarSettings } from '../../src/services/calendar/calendarSettings';
+import { getSessionStore } from '../../src/services/session';
+
+/** Returns a fake API with a coordinator and an enrolled participant, and the coordinator's actions. */
+export const createStudy = userFields => {
+  const api = createFakeApi();
+  const coordinator = api.actAs(api.addUser({ role: 'coordinator' }));
+  const participant = api.addUser({ pushEnabled: true, ...userFields });
+  const enrolment = api.addEnrolment({ participantId: participant.id });
+  return {
+    api,
+    coordinator,
+    participant,
+    enrolment,
+    editVisit: ({ id }, changes) => {
+      const { version } = coordinator.get(`/visits/${id}`);
+      return coordinator.patch(`/visits/${id}`, { version, ...changes });
+    },
+    voidVisit: ({ id }) =>
+      coordinator.post(`/visits/${id}/void`, { reason: 'Wrong person' }),
+    withdraw: ({ id } = enrolment) =>
+      coordinator.post(`/enrolments/${id}/withdraw`, { reason: 'Moved away' }),
+  };
+};
+
+/** Starts the app as a headless task does: in the background, with no component. */
+export const launchHeadless = async ({
+  api,
+  storage = createMemoryStorage(),
+  timeZone = 'America/New_York',
+}) => {
+  const platform = createStandInPlatform({
+    server: api.server,
+    storage,
+    device: { timeZone, languageTags: ['en-GB'], is24Hour: true },
+  });
+  platform.appState.setAppState('background');
+  await registerBackgroundSync(platform);
+  const session = getSessionStore(platform);
+  const getAccount = () => session.getState().account;
+
+  return {
+    platform,
+    session,
+    getAccount,
+    sync: platform.backgroundFetch.runTask,
+    relaunch: () => launchHeadless({ api, storage, timeZone }),
+    signIn: async user => {
+      await session.restore();
+      await session.startSession({
+        accessToken: api.createAccessToken(user),
+        user: api.actAs(user).get('/me'),
+      });
+    },
+    setCalendarSettings: changes =>
+      updateCalendarSettings(getAccount(), changes),
+    getTriggers: () => platform.notifications.getState().triggers,
+    getDisplayed: () => platform.notifications.getState().displayed,
+    getDeliveryLog: () => platform.notifications.getState().deliveryLog,
+    getEvents: () => platform.calendar.getState().events,
+  };
+};
+
+/** Returns a signed-in phone with both permissions and calendar sync on. */
+export const createSyncedPhone = async ({ api, participant }, options) => {
+  const phone = await launchHeadless({ api, ...options });
+  phone.platform.notifications.setPermissions({ isGranted: true });
+  phone.platform.calendar.setState({ isGranted: true });
+  await phone.signIn(participant);
+  await phone.setCalendarSettings({ isEnabled: true, calendarId: '1' });
+  return phone;
+};
+
+export const getTriggerTimes = ({ notifications }) =>
+  notifications
+    .getState()
+    .triggers.map(({ timestamp }) => new Date(timestamp).toISOString());
+
+/** Returns a function that lists the calls that changed triggers, the tray or events. */
+export const recordWrites = ({ notifications, calendar }) => {
+  const spies = [
+    ...['scheduleTrigger', 'cancelTrigger', 'display', 'cancelDisplayed'].map(
+      method => jest.spyOn(notifications, method),
+    ),
+    ...['createEvent', 'updateEvent', 'removeEvent'].map(method =>
+      jest.spyOn(calendar, method),
+    ),
+  ];
+  return () => spies.flatMap(spy => spy.mock.calls);
+};
