@@ -12,14 +12,14 @@ const BrandMark = ({ size = 72 }) => {
       <View>
         <Svg width={size} height={size} viewBox="0 0 72 72">
           <Path
-            d="M23 49c11 0 4-13 13-13s3-13 13-13"
+            d="M23 49C37 51 25 37 36 36S35 21 49 23"
             stroke={color}
-            strokeWidth={4}
+            strokeWidth={3.6}
             strokeLinecap="round"
             fill="none"
           />
-          <Circle cx={23} cy={49} r={5} fill={color} />
-          <Circle cx={49} cy={23} r={7} fill={color} />
+          <Circle cx={23} cy={49} r={4.7} fill={color} />
+          <Circle cx={49} cy={23} r={6.8} fill={color} />
         </Svg>
       </View>
     </View>

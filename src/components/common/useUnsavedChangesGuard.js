@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from './ConfirmProvider';
 
 /**
- * Asks before the screen closes while `isDirty`. Returns `allowLeave`, to call
- * before navigating away after a save or a delete.
+ * Asks before the screen closes while `isDirty`, and calls `onDiscard` if the
+ * user agrees. Returns `allowLeave`, to call before navigating away after a save.
  */
-export const useUnsavedChangesGuard = isDirty => {
+export const useUnsavedChangesGuard = (isDirty, { onDiscard } = {}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -24,7 +24,10 @@ export const useUnsavedChangesGuard = isDirty => {
     });
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowedRef.current || (await confirmDiscard())) {
+    if (isLeaveAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMe, useUpdateMe } from '../../hooks/useMe';
+import { FormError, NameField } from '../auth/AccountFields';
+import {
+  Avatar,
+  Button,
+  Dialog,
+  ListCard,
+  useHasLargeText,
+  useToast,
+} from '../common';
+
+const NameDialog = ({ displayName, onDismiss }) => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const updateMe = useUpdateMe();
+  const form = useAccountForm({
+    defaultValues: { displayName },
+    onSubmit: async changes => {
+      await updateMe.mutateAsync(changes);
+      onDismiss();
+      showToast(t('settings.name.saved'));
+    },
+  });
+
+  return (
+    <Dialog
+      visible
+      title={t('settings.name.title')}
+      onDismiss={onDismiss}
+      actions={<Button label={t('common.save')} {...form.buttonProps} />}
+    >
+      <NameField {...form.lastFieldProps} />
+      <FormError message={form.formError} />
+    </Dialog>
+  );
+};
+
+const ProfileCard = () => {
+  const { t } = useTranslation();
+  const { displayName, email } = useMe();
+  const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      <ListCard
+        leading={!hasLargeText && <Avatar name={displayName} size={52} />}
+        title={displayName}
+        subtitle={email}
+        label={`${displayName}, ${email}, ${t('settings.name.title')}`}
+        trailingIcon={isOffline ? undefined : 'create-outline'}
+        onPress={isOffline ? undefined : () => setIsEditing(true)}
+      />
+      {isEditing && (
+        <NameDialog
+          displayName={displayName}
+          onDismiss={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ProfileCard;

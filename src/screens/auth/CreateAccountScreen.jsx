@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmailField,
+  FormError,
+  NameField,
+  NewPasswordField,
+} from '../../components/auth/AccountFields';
+import AuthScreen from '../../components/auth/AuthScreen';
+import { Button, ListCard } from '../../components/common';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAuthActions } from '../../hooks/useAuthActions';
+
+const CreateAccountScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { register } = useAuthActions();
+  const form = useAccountForm({
+    defaultValues: { displayName: '', email: '', password: '' },
+    fieldByErrorCode: { email_taken: 'email' },
+    onSubmit: register,
+  });
+
+  return (
+    <AuthScreen
+      title={t('auth.register.heading')}
+      message={t('auth.register.message')}
+      footer={
+        <Button label={t('auth.register.submit')} {...form.buttonProps} />
+      }
+    >
+      <NameField {...form.fieldProps} nextField="email" />
+      <EmailField {...form.fieldProps} nextField="password" />
+      <NewPasswordField {...form.lastFieldProps} />
+      <FormError message={form.formError} />
+      <ListCard
+        icon="people-outline"
+        tone="info"
+        title={t('auth.register.staffTitle')}
+        subtitle={t('auth.register.staffMessage')}
+        onPress={() => navigation.navigate('AcceptInvitation')}
+      />
+    </AuthScreen>
+  );
+};
+
+export default CreateAccountScreen;

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmailField, FormError } from '../../components/auth/AccountFields';
+import AuthScreen from '../../components/auth/AuthScreen';
+import { Button } from '../../components/common';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAuthActions } from '../../hooks/useAuthActions';
+
+const ForgotPasswordScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { requestPasswordReset } = useAuthActions();
+  const form = useAccountForm({
+    defaultValues: { email: route.params.email },
+    onSubmit: async ({ email }) => {
+      await requestPasswordReset(email);
+      navigation.navigate('ResetPassword', { email: email.trim() });
+    },
+  });
+
+  return (
+    <AuthScreen
+      icon="mail-outline"
+      title={t('auth.forgot.heading')}
+      message={t('auth.forgot.message')}
+      footer={<Button label={t('auth.forgot.submit')} {...form.buttonProps} />}
+    >
+      <EmailField {...form.lastFieldProps} />
+      <FormError message={form.formError} />
+    </AuthScreen>
+  );
+};
+
+export default ForgotPasswordScreen;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  CodeField,
+  FormError,
+  NewPasswordField,
+} from '../../components/auth/AccountFields';
+import AuthScreen from '../../components/auth/AuthScreen';
+import { Button, useToast } from '../../components/common';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAuthActions } from '../../hooks/useAuthActions';
+import { getErrorMessage } from '../../utils/errorMessages';
+
+const ResetPasswordScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const showToast = useToast();
+  const { requestPasswordReset, resetPassword } = useAuthActions();
+  const form = useAccountForm({
+    defaultValues: { code: '', password: '' },
+    onSubmit: values => resetPassword({ ...values, email }),
+  });
+
+  const resendCode = () =>
+    requestPasswordReset(email).then(
+      () => showToast(t('auth.reset.resent')),
+      error => showToast(getErrorMessage(error), { tone: 'error' }),
+    );
+
+  return (
+    <AuthScreen
+      icon="mail-open-outline"
+      title={t('auth.reset.heading')}
+      message={t('auth.reset.message', { email })}
+      footer={<Button label={t('auth.reset.submit')} {...form.buttonProps} />}
+    >
+      <CodeField
+        {...form.fieldProps}
+        label={t('auth.reset.code')}
+        nextField="password"
+      />
+      <NewPasswordField
+        {...form.lastFieldProps}
+        label={t('auth.newPassword')}
+      />
+      <FormError message={form.formError} />
+      <Button
+        variant="text"
+        label={t('auth.reset.resend')}
+        onPress={resendCode}
+      />
+    </AuthScreen>
+  );
+};
+
+export default ResetPasswordScreen;

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  CurrentPasswordField,
+  EmailField,
+  FormError,
+} from '../../components/auth/AccountFields';
+import AuthScreen from '../../components/auth/AuthScreen';
+import { Button, TextAction } from '../../components/common';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAuthActions } from '../../hooks/useAuthActions';
+import { spacing } from '../../theme';
+
+const SignInScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { signIn } = useAuthActions();
+  const form = useAccountForm({
+    defaultValues: { email: '', password: '' },
+    fieldByErrorCode: { invalid_credentials: 'password' },
+    onSubmit: signIn,
+  });
+
+  return (
+    <AuthScreen
+      icon="person-outline"
+      title={t('auth.signIn.heading')}
+      message={t('auth.signIn.message')}
+      footer={<Button label={t('auth.signIn.title')} {...form.buttonProps} />}
+    >
+      <EmailField {...form.fieldProps} nextField="password" />
+      <CurrentPasswordField {...form.lastFieldProps} />
+      <FormError message={form.formError} />
+      <TextAction
+        label={t('auth.signIn.forgot')}
+        style={styles.link}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {
+            email: form.getValues('email'),
+          })
+        }
+      />
+    </AuthScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginTop: -spacing.sm },
+});
+
+export default SignInScreen;

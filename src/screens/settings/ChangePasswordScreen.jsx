@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  CurrentPasswordField,
+  FormError,
+  NewPasswordField,
+} from '../../components/auth/AccountFields';
+import {
+  Button,
+  Notice,
+  OfflineBanner,
+  Screen,
+  useToast,
+  useUnsavedChangesGuard,
+} from '../../components/common';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useChangePassword } from '../../hooks/useAccountSecurity';
+import { useIsOffline } from '../../hooks/useIsOffline';
+
+const ChangePasswordScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const changePassword = useChangePassword();
+  const form = useAccountForm({
+    defaultValues: { currentPassword: '', newPassword: '' },
+    fieldByErrorCode: { wrong_password: 'currentPassword' },
+    onSubmit: async passwords => {
+      await changePassword.mutateAsync(passwords);
+      showToast(t('settings.password.done'));
+      allowLeave();
+      navigation.goBack();
+    },
+  });
+  const allowLeave = useUnsavedChangesGuard(form.isDirty);
+
+  return (
+    <Screen
+      title={t('settings.password.title')}
+      footer={
+        <Button
+          label={t('settings.password.submit')}
+          disabled={isOffline}
+          {...form.buttonProps}
+        />
+      }
+    >
+      {isOffline && <OfflineBanner />}
+      <CurrentPasswordField
+        {...form.fieldProps}
+        name="currentPassword"
+        label={t('auth.currentPassword')}
+        nextField="newPassword"
+      />
+      <NewPasswordField
+        {...form.lastFieldProps}
+        name="newPassword"
+        label={t('auth.newPassword')}
+      />
+      <FormError message={form.formError} />
+      <Notice
+        icon="phone-portrait-outline"
+        message={t('settings.password.notice')}
+      />
+    </Screen>
+  );
+};
+
+export default ChangePasswordScreen;

@@ -1,0 +1,100 @@
+const { test, expect, captureState, setOffline } = require('../support/e2e');
+const {
+  getButton,
+  getText,
+  openSetting,
+  submitForm,
+} = require('../support/e2e/account');
+
+const captureDialog = async (page, buttonName, stateName) => {
+  await getButton(page, buttonName).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureState(page, stateName);
+  await getButton(page, 'Close').click();
+};
+
+const capturePage = async (page, buttonName, heading, stateName) => {
+  await getButton(page, buttonName).click();
+  await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  await captureState(page, stateName);
+};
+
+test.describe('participant', () => {
+  let page;
+
+  test.beforeEach(async ({ factories, openPhone }) => {
+    const { participant } = await factories.createStudyWithParticipant();
+    page = await openPhone({ user: participant });
+  });
+
+  test('Settings and its dialogs', async () => {
+    await capturePage(page, 'Settings', 'Settings', 'settings/participant');
+    await captureDialog(page, /^Language/, 'settings/language');
+    await captureDialog(page, 'Sign out', 'settings/sign-out');
+    await captureDialog(page, /Change name/, 'settings/name');
+
+    await setOffline(page, true);
+    await expect(
+      getText(page, 'some settings need a connection'),
+    ).toBeVisible();
+    await captureState(page, 'settings/offline');
+  });
+
+  test('Your data and Licences', async () => {
+    await getButton(page, 'Settings').click();
+    await capturePage(page, /^Your data/, 'On this phone', 'settings/privacy');
+    await getButton(page, 'Back').click();
+    await capturePage(page, 'Licences', 'Licences', 'settings/licences');
+    await captureDialog(page, /^Manrope/, 'settings/licence-text');
+  });
+
+  test('Change password', async () => {
+    await openSetting(page, 'Change password');
+    await submitForm(
+      page,
+      {
+        'Current password': 'not the password',
+        'New password': 'a new long password',
+      },
+      'Save password',
+    );
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureState(page, 'settings/change-password-refused');
+    await captureDialog(page, 'Back', 'settings/unsaved-changes');
+  });
+
+  test('Delete account', async () => {
+    await getButton(page, 'Settings').click();
+    await capturePage(
+      page,
+      'Delete account',
+      'What stays',
+      'settings/delete-account',
+    );
+    await captureDialog(
+      page,
+      'Delete my account',
+      'settings/delete-account-confirm',
+    );
+  });
+});
+
+test('coordinator with a long name', async ({ factories, openPhone }) => {
+  const user = await factories.createCoordinator({
+    displayName: 'María de los Ángeles Fernández-Wolfeschlegelstein',
+  });
+  const page = await openPhone({ user });
+  await capturePage(page, 'Settings', 'Settings', 'settings/coordinator');
+
+  await getButton(page, 'Sign out of other devices').click();
+  await getButton(page, 'Sign them out').click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureState(page, 'settings/toast');
+
+  await capturePage(
+    page,
+    'Accept an invitation',
+    'Join a study team',
+    'settings/redeem-invitation',
+  );
+});
