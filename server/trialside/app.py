@@ -14,6 +14,7 @@ from trialside.error_handlers import ErrorResponse, register_error_handlers
 from trialside.events.hub import EventHub
 from trialside.events.listener import forward_events
 from trialside.events.router import router as events_router
+from trialside.faqs.router import router as faqs_router
 from trialside.gateways.protocols import Gateways
 from trialside.no_store import NoStoreMiddleware
 from trialside.settings import Settings
@@ -23,6 +24,7 @@ ROUTERS = [
     health.router,
     accounts_router,
     studies_router,
+    faqs_router,
     events_router,
 ]
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {

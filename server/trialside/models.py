@@ -3,6 +3,7 @@
 import trialside.accounts.models
 import trialside.audit.models
 import trialside.enrolments.models
+import trialside.faqs.models
 import trialside.notifications.models
 import trialside.outbox.models
 import trialside.studies.models

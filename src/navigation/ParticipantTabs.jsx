@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { renderTabBar } from '../components/common';
+import { useOwnFaqs } from '../hooks/useFaqs';
 import { useNotifications, useUnreadCount } from '../hooks/useNotifications';
 import DiaryScreen from '../screens/participant/DiaryScreen';
 import DocumentsScreen from '../screens/participant/DocumentsScreen';
@@ -16,6 +17,7 @@ const ParticipantTabs = () => {
   const unreadCount = useUnreadCount();
   // Observed here so that a tab that was never opened is still cached for offline use.
   useNotifications({ isUnreadOnly: false });
+  useOwnFaqs();
 
   const getOptions = (titleKey, tabBarIconName) => ({
     title: t(`session.tabs.${titleKey}`),

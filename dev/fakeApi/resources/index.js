@@ -3,6 +3,7 @@ import * as accountSecurity from './accountSecurity';
 import * as actionItems from './actionItems';
 import * as auditEvents from './auditEvents';
 import * as enrolments from './enrolments';
+import * as faqs from './faqs';
 import * as notifications from './notifications';
 import * as protocol from './protocol';
 import * as studies from './studies';
@@ -17,6 +18,7 @@ export const RESOURCES = [
   actionItems,
   auditEvents,
   enrolments,
+  faqs,
   notifications,
   protocol,
   studies,

@@ -41,8 +41,6 @@ const QueryList = ({
       {...listProps}
       data={hasData ? items : []}
       keyExtractor={getItemId}
-      // Otherwise a row that arrives at the top is inserted out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={handleEndReached}
       ListHeaderComponent={
         <View style={styles.header}>

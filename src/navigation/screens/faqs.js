@@ -1,1 +1,5 @@
-export const COORDINATOR_FAQ_SCREENS = {};
+import FaqEditorScreen from '../../screens/coordinator/FaqEditorScreen';
+
+export const COORDINATOR_FAQ_SCREENS = {
+  FaqEditor: FaqEditorScreen,
+};
