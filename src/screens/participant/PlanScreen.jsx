@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import CalendarWarning from '../../components/calendar/CalendarWarning';
 import { HeaderButton, Screen, SectionHeader } from '../../components/common';
 import ContactShortcuts from '../../components/contacts/ContactShortcuts';
 import PlanSummary from '../../components/plan/PlanSummary';
@@ -77,6 +78,7 @@ const PlanScreen = ({ navigation }) => {
                 onOpenVisit={openVisit}
               />
               <PushOptInCard />
+              <CalendarWarning />
               <ContactShortcuts />
             </>
           )
