@@ -10,7 +10,7 @@ import SettingsButton from '../../components/settings/SettingsButton';
 import { useIsDiaryReadOnly } from '../../hooks/diary/useDiary';
 import { useDiaryOverview } from '../../hooks/diary/useDiaryQueries';
 
-const EmptyDiary = ({ isReadOnly, onAdd }) => {
+const EmptyDiary = ({ isReadOnly }) => {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -18,8 +18,6 @@ const EmptyDiary = ({ isReadOnly, onAdd }) => {
       badgeIcon="pulse-outline"
       title={t('diary.list.emptyTitle')}
       message={t(`diary.list.empty${isReadOnly ? 'ReadOnly' : ''}Message`)}
-      actionLabel={!isReadOnly && t('diary.list.emptyAction')}
-      onAction={onAdd}
     />
   );
 };
@@ -46,6 +44,9 @@ const DiaryScreen = ({ navigation, route }) => {
   );
   const addEntry = () =>
     navigation.navigate('DiaryEntry', { defaultType: filter.type });
+  const fab = !isReadOnly && (
+    <Fab label={t('diary.newEntry')} onPress={addEntry} />
+  );
 
   return (
     <DiaryGate {...headerProps}>
@@ -64,11 +65,7 @@ const DiaryScreen = ({ navigation, route }) => {
               {headerProps.actions}
             </>
           }
-          fab={
-            !isReadOnly && (
-              <Fab label={t('diary.newEntry')} onPress={addEntry} />
-            )
-          }
+          fab={fab}
         >
           <DiaryList
             notices={notices}
@@ -78,9 +75,9 @@ const DiaryScreen = ({ navigation, route }) => {
           />
         </Screen>
       ) : (
-        <Screen {...headerProps}>
+        <Screen {...headerProps} fab={overview && fab}>
           {overview ? (
-            <EmptyDiary isReadOnly={isReadOnly} onAdd={addEntry} />
+            <EmptyDiary isReadOnly={isReadOnly} />
           ) : (
             <DiaryPlaceholder query={overviewQuery} />
           )}
