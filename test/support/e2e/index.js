@@ -17,7 +17,6 @@ const createPhoneContext = (browser, { timeZone, locale, contextOptions }) =>
   });
 
 const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   factories: ({}, provide) =>
     provide(createFactories(process.env.TEST_API_URL)),
 
