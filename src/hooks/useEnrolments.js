@@ -1,9 +1,23 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
-import { createEnrolment, fetchEnrolment, fetchEnrolments, reissueCode, updateEnrolment, withdrawEnrolment } from '../api/enrolments';
+import {
+  createEnrolment,
+  fetchEnrolment,
+  fetchEnrolments,
+  reissueCode,
+  updateEnrolment,
+  withdrawEnrolment,
+} from '../api/enrolments';
 import { useAccount } from '../contexts/AccountContext';
 import { getInitialRowOptions } from '../services/queries/listCache';
-import { CURSOR_PAGINATION, getPageItems } from '../services/queries/pagination';
+import {
+  CURSOR_PAGINATION,
+  getPageItems,
+} from '../services/queries/pagination';
 import { useAccountMutation } from './useAccountMutation';
 import { useDebouncedValue } from './useDebouncedValue';
 
@@ -20,7 +34,8 @@ export const useEnrolments = ({ studyId, status, searchText = '' }) => {
     ...CURSOR_PAGINATION,
     ...(search && { gcTime: SEARCH_GC_TIME_MS }),
     queryKey: ['enrolments', 'list', filters],
-    queryFn: ({ pageParam }) => fetchEnrolments(http, { ...filters, cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      fetchEnrolments(http, { ...filters, cursor: pageParam }),
     select: getPageItems,
     placeholderData: keepPreviousData,
   });
@@ -39,8 +54,15 @@ const useEnrolmentMutation = mutationFn => {
   const { queryClient } = useAccount();
   return useAccountMutation({
     mutationFn,
-    invalidates: ['enrolments', 'studies', 'visits', 'actionItems', 'auditEvents'],
-    onSuccess: enrolment => queryClient.setQueryData(getEnrolmentKey(enrolment.id), enrolment),
+    invalidates: [
+      'enrolments',
+      'studies',
+      'visits',
+      'actionItems',
+      'auditEvents',
+    ],
+    onSuccess: enrolment =>
+      queryClient.setQueryData(getEnrolmentKey(enrolment.id), enrolment),
   });
 };
 
@@ -50,4 +72,5 @@ export const useUpdateEnrolment = () => useEnrolmentMutation(updateEnrolment);
 
 export const useReissueCode = () => useEnrolmentMutation(reissueCode);
 
-export const useWithdrawEnrolment = () => useEnrolmentMutation(withdrawEnrolment);
+export const useWithdrawEnrolment = () =>
+  useEnrolmentMutation(withdrawEnrolment);

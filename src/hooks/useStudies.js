@@ -1,6 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { createStudy, fetchStudies, fetchStudy, fetchStudySummary, updateStudy } from '../api/studies';
+import {
+  createStudy,
+  fetchStudies,
+  fetchStudy,
+  fetchStudySummary,
+  updateStudy,
+} from '../api/studies';
 import { useAccount } from '../contexts/AccountContext';
 import { getInitialRowOptions } from '../services/queries/listCache';
 import { useAccountMutation } from './useAccountMutation';

@@ -3,14 +3,23 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchVisit, fetchVisits, updateVisit, voidVisit } from '../api/visits';
 import { useAccount } from '../contexts/AccountContext';
 import { getInitialRowOptions } from '../services/queries/listCache';
-import { CURSOR_PAGINATION, getPageItems } from '../services/queries/pagination';
+import {
+  CURSOR_PAGINATION,
+  getPageItems,
+} from '../services/queries/pagination';
 import { bookVisit, saveVisitChanges } from '../services/visitSaving';
 import { MINUTE_MS, toIsoString } from '../utils/timeZones';
 import { MAX_DURATION_MIN } from '../utils/visitContent';
 import { getVisitEnd } from '../utils/visits';
 import { useAccountMutation } from './useAccountMutation';
 
-export const VISIT_RESOURCES = ['visits', 'enrolments', 'studies', 'actionItems', 'auditEvents'];
+export const VISIT_RESOURCES = [
+  'visits',
+  'enrolments',
+  'studies',
+  'actionItems',
+  'auditEvents',
+];
 
 /**
  * Returns an infinite query whose data is the loaded visits of a study.
@@ -23,7 +32,8 @@ export const useVisits = (filters, queryOptions) => {
     ...CURSOR_PAGINATION,
     ...queryOptions,
     queryKey: ['visits', 'list', filters],
-    queryFn: ({ pageParam }) => fetchVisits(http, { ...filters, cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      fetchVisits(http, { ...filters, cursor: pageParam }),
     select: getPageItems,
   });
 };
@@ -49,13 +59,21 @@ export const useOverlappingVisits = draft => {
     from: toIsoString(startMs - MAX_DURATION_MIN * MINUTE_MS),
     to: toIsoString(getVisitEnd(draft)),
   };
-  const { data: visits = [] } = useVisits({ studyId, enrolmentId, ...range }, { enabled: isComplete, gcTime: 0 });
+  const { data: visits = [] } = useVisits(
+    { studyId, enrolmentId, ...range },
+    { enabled: isComplete, gcTime: 0 },
+  );
   return visits.filter(
-    visit => isComplete && visit.id !== id && visit.status !== 'cancelled' && getVisitEnd(visit) > startMs,
+    visit =>
+      isComplete &&
+      visit.id !== id &&
+      visit.status !== 'cancelled' &&
+      getVisitEnd(visit) > startMs,
   );
 };
 
-const useVisitMutation = mutationFn => useAccountMutation({ mutationFn, invalidates: VISIT_RESOURCES });
+const useVisitMutation = mutationFn =>
+  useAccountMutation({ mutationFn, invalidates: VISIT_RESOURCES });
 
 export const useBookVisit = () => useVisitMutation(bookVisit);
 

@@ -21,7 +21,10 @@ export const bookVisit = async (http, { content, ...identifiers }) => {
  * counts as success if the server's row already has every change, as it does on
  * a retry after a lost response.
  */
-export const saveVisitChanges = async (http, { baseVisit, content, reason }) => {
+export const saveVisitChanges = async (
+  http,
+  { baseVisit, content, reason },
+) => {
   const { id, version } = baseVisit;
   const changes = getVisitChanges(baseVisit, content);
   try {

@@ -20,6 +20,7 @@ const parseCount = text => {
 /** Returns the minutes in textsByUnit, or NaN if a text is not a whole number. */
 export const parseDuration = textsByUnit =>
   Object.entries(textsByUnit).reduce(
-    (totalMin, [unit, text]) => totalMin + parseCount(text) * MINUTES_BY_UNIT[unit],
+    (totalMin, [unit, text]) =>
+      totalMin + parseCount(text) * MINUTES_BY_UNIT[unit],
     0,
   );

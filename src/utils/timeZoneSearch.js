@@ -7,14 +7,17 @@ import { getUtcOffsetMin, getZoneCity } from './timeZones';
 const MAX_RESULT_COUNT = 12;
 
 const findZone = timeZone =>
-  ZONES.find(zone => zone.name === timeZone) ?? ZONES.find(zone => zone.group.includes(timeZone));
+  ZONES.find(zone => zone.name === timeZone) ??
+  ZONES.find(zone => zone.group.includes(timeZone));
 
 /** Returns the listed name for timeZone or an alias of it, or '' for a zone with no city, such as UTC. */
 export const getListedTimeZone = timeZone => findZone(timeZone)?.name ?? '';
 
 /** Returns 'Berlin, Germany' for 'Europe/Berlin'. */
 export const getZoneLabel = timeZone =>
-  [getZoneCity(timeZone), findZone(timeZone)?.countryName].filter(Boolean).join(', ');
+  [getZoneCity(timeZone), findZone(timeZone)?.countryName]
+    .filter(Boolean)
+    .join(', ');
 
 // A phone with old zone data does not know the newest zones.
 const isKnownToDevice = zone => {
@@ -27,12 +30,18 @@ const isKnownToDevice = zone => {
 };
 
 const getSearchText = zone =>
-  [...zone.group.map(getZoneCity), ...zone.mainCities, zone.countryName, zone.alternativeName].join(' ');
+  [
+    ...zone.group.map(getZoneCity),
+    ...zone.mainCities,
+    zone.countryName,
+    zone.alternativeName,
+  ].join(' ');
 
 /** Returns `{timeZone, cities}` for each zone that matches query, those named after it first. */
 export const searchTimeZones = query => {
   const prefix = normalizeSearchText(query);
-  const getRank = zone => (normalizeSearchText(getZoneCity(zone.name)).startsWith(prefix) ? 0 : 1);
+  const getRank = zone =>
+    normalizeSearchText(getZoneCity(zone.name)).startsWith(prefix) ? 0 : 1;
   return ZONES.filter(zone => matchesSearchQuery(getSearchText(zone), query))
     .sort((first, second) => getRank(first) - getRank(second))
     .slice(0, MAX_RESULT_COUNT)

@@ -1,3 +1,5 @@
+import { toEpochMs } from './timeZones';
+import { isOutsideWindow, mergeVisitContent } from './visitContent';
 import { EMPTY_START, createStartFromInstant } from './visitStart';
 
 /** Returns the Visit Editor's values for a new visit; enrolment may be null. */
@@ -35,3 +37,28 @@ export const toVisitContent = values => ({
   directionsDocId: values.directionsDocId,
   instructions: values.instructions,
 });
+
+/** Returns the Visit Editor's values with the edits made to baseVisit applied to latestVisit. */
+export const rebaseVisitValues = (
+  values,
+  { baseVisit, latestVisit, timeZone },
+) => {
+  const content = mergeVisitContent(
+    baseVisit,
+    toVisitContent(values),
+    latestVisit,
+  );
+  return {
+    ...toVisitValues(content, timeZone),
+    // A start that names no instant yet cannot be rebuilt from the content.
+    ...(!content.startsAt && { start: values.start }),
+    reason: values.reason,
+  };
+};
+
+export const getFirstName = displayName => displayName.trim().split(/\s+/)[0];
+
+/** Returns whether start moves visit to a date outside its protocol window. */
+export const isReasonRequired = (visit, start) =>
+  toEpochMs(start.startsAt) !== toEpochMs(visit.startsAt) &&
+  isOutsideWindow(visit, start.date);

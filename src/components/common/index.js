@@ -33,6 +33,7 @@ export { default as ListRow, ListCard } from './ListRow';
 export { useLayoutAnimation, useReducedMotion } from './MotionProvider';
 export { default as Notice } from './Notice';
 export { default as OfflineBanner } from './OfflineBanner';
+export { default as PickerButton } from './PickerButton';
 export { default as ProgressBar, SegmentBar } from './ProgressBar';
 export { default as ReasonDialog } from './ReasonDialog';
 export { default as Screen } from './Screen';

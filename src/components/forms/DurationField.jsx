@@ -12,13 +12,18 @@ const UNITS = ['hours', 'minutes'];
 
 const DurationDialog = ({ title, initialValue, onConfirm, onDismiss }) => {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { durationMin: initialValue } });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { durationMin: initialValue },
+  });
 
   const validateDuration = durationMin => {
     if (Number.isNaN(durationMin)) {
       return t('coordinator.duration.notWhole');
     }
-    return (durationMin >= 1 && durationMin <= MAX_DURATION_MIN) || t('coordinator.duration.outOfRange');
+    return (
+      (durationMin >= 1 && durationMin <= MAX_DURATION_MIN) ||
+      t('coordinator.duration.outOfRange')
+    );
   };
 
   return (
@@ -26,14 +31,25 @@ const DurationDialog = ({ title, initialValue, onConfirm, onDismiss }) => {
       visible
       title={title}
       onDismiss={onDismiss}
-      actions={<Button label={t('common.done')} onPress={handleSubmit(({ durationMin }) => onConfirm(durationMin))} />}
+      actions={
+        <Button
+          label={t('common.done')}
+          onPress={handleSubmit(({ durationMin }) => onConfirm(durationMin))}
+        />
+      }
     >
       <Controller
         control={control}
         name="durationMin"
         rules={{ validate: validateDuration }}
         render={({ field, fieldState }) => (
-          <DurationInput value={field.value} onChange={field.onChange} error={fieldState.error?.message} presetsMin={PRESETS_MIN} units={UNITS} />
+          <DurationInput
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            presetsMin={PRESETS_MIN}
+            units={UNITS}
+          />
         )}
       />
     </Dialog>
@@ -54,8 +70,20 @@ const DurationField = ({ value, onChange, disabled }) => {
 
   return (
     <Field label={label}>
-      <PickerButton label={label} text={formatDuration(value)} disabled={disabled} onPress={() => setIsOpen(true)} />
-      {isOpen && <DurationDialog title={label} initialValue={value} onConfirm={confirmDuration} onDismiss={() => setIsOpen(false)} />}
+      <PickerButton
+        label={label}
+        text={formatDuration(value)}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DurationDialog
+          title={label}
+          initialValue={value}
+          onConfirm={confirmDuration}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
     </Field>
   );
 };

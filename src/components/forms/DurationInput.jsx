@@ -9,10 +9,20 @@ import { Columns, Field, FilterPills, Stack, TextField } from '../common';
  * Presets and one input for each of units. `value` is minutes, and NaN while an
  * input holds anything but a whole number.
  */
-const DurationInput = ({ label, value, onChange, presetsMin, units, zeroLabel, error }) => {
+const DurationInput = ({
+  label,
+  value,
+  onChange,
+  presetsMin,
+  units,
+  zeroLabel,
+  error,
+}) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const [textsByUnit, setTextsByUnit] = useState(() => splitDuration(value, units));
+  const [textsByUnit, setTextsByUnit] = useState(() =>
+    splitDuration(value, units),
+  );
 
   const changeTexts = nextTexts => {
     setTextsByUnit(nextTexts);
@@ -37,7 +47,9 @@ const DurationInput = ({ label, value, onChange, presetsMin, units, zeroLabel, e
               key={unit}
               label={t(`coordinator.duration.${unit}`)}
               value={textsByUnit[unit]}
-              onChangeText={text => changeTexts({ ...textsByUnit, [unit]: text })}
+              onChangeText={text =>
+                changeTexts({ ...textsByUnit, [unit]: text })
+              }
               placeholder="0"
               inputMode="numeric"
               selectTextOnFocus

@@ -10,13 +10,20 @@ const SaveFooter = ({ control, disabled, ...buttonProps }) => {
   const isOffline = useIsOffline();
   const { errors, isSubmitting } = useFormState({ control });
   const { root, ...fieldErrors } = errors;
-  const message = Object.keys(fieldErrors).length > 0 ? t('coordinator.form.checkFields') : root?.message;
+  const message =
+    Object.keys(fieldErrors).length > 0
+      ? t('coordinator.form.checkFields')
+      : root?.message;
 
   return (
     <>
       {isOffline && <OfflineBanner detail={t('coordinator.form.offline')} />}
       {Boolean(message) && <Notice tone="error" message={message} />}
-      <Button {...buttonProps} loading={isSubmitting} disabled={disabled || isOffline} />
+      <Button
+        {...buttonProps}
+        loading={isSubmitting}
+        disabled={disabled || isOffline}
+      />
     </>
   );
 };

@@ -2,8 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { toEpochMs } from '../../utils/timeZones';
-import { createStartFromWallClock, listStartInstants } from '../../utils/visitStart';
-import { CardGroup, Columns, DateField, Field, RadioRow, Stack, TimeField } from '../common';
+import {
+  createStartFromWallClock,
+  listStartInstants,
+} from '../../utils/visitStart';
+import {
+  CardGroup,
+  Columns,
+  DateField,
+  Field,
+  RadioRow,
+  Stack,
+  TimeField,
+} from '../common';
 
 const OCCURRENCES = ['first', 'second'];
 
@@ -19,7 +30,9 @@ const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
             key={occurrence}
             title={t(`coordinator.start.${occurrence}`, { time })}
             subtitle={t(`coordinator.start.${occurrence}Detail`)}
-            isSelected={toEpochMs(start.startsAt) === toEpochMs(instants[index])}
+            isSelected={
+              toEpochMs(start.startsAt) === toEpochMs(instants[index])
+            }
             disabled={disabled}
             onPress={() => onChange({ ...start, startsAt: instants[index] })}
           />
@@ -43,23 +56,42 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
 
   const changePart = name => partValue => {
     if (partValue !== value[name]) {
-      onChange(createStartFromWallClock({ ...value, [name]: partValue }, timeZone));
+      onChange(
+        createStartFromWallClock({ ...value, [name]: partValue }, timeZone),
+      );
     }
   };
 
   return (
-    <Field error={isNonexistent ? t('coordinator.start.nonexistent') : error} hint={hint}>
+    <Field
+      error={isNonexistent ? t('coordinator.start.nonexistent') : error}
+      hint={hint}
+    >
       <Stack>
         <Columns>
-          <DateField label={t('coordinator.start.date')} value={value.date} onChange={changePart('date')} disabled={disabled} />
+          <DateField
+            label={t('coordinator.start.date')}
+            value={value.date}
+            onChange={changePart('date')}
+            disabled={disabled}
+          />
           <TimeField
-            label={t('coordinator.start.time', { zone: formatZoneName(timeZone) })}
+            label={t('coordinator.start.time', {
+              zone: formatZoneName(timeZone),
+            })}
             value={value.time}
             onChange={changePart('time')}
             disabled={disabled}
           />
         </Columns>
-        {instants.length > 1 && <OccurrenceChoice start={value} instants={instants} onChange={onChange} disabled={disabled} />}
+        {instants.length > 1 && (
+          <OccurrenceChoice
+            start={value}
+            instants={instants}
+            onChange={onChange}
+            disabled={disabled}
+          />
+        )}
       </Stack>
     </Field>
   );

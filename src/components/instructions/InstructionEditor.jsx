@@ -24,8 +24,16 @@ const DiscardDialog = ({ visible, onDiscard, onDismiss }) => {
       onDismiss={onDismiss}
       actions={
         <>
-          <Button variant="danger" label={t('common.unsaved.discard')} onPress={onDiscard} />
-          <Button variant="outline" label={t('common.unsaved.keepEditing')} onPress={onDismiss} />
+          <Button
+            variant="danger"
+            label={t('common.unsaved.discard')}
+            onPress={onDiscard}
+          />
+          <Button
+            variant="outline"
+            label={t('common.unsaved.keepEditing')}
+            onPress={onDismiss}
+          />
         </>
       }
     />
@@ -33,16 +41,27 @@ const DiscardDialog = ({ visible, onDiscard, onDismiss }) => {
 };
 
 /** A sheet, open while mounted, that edits instruction or else writes a new one. */
-const InstructionEditor = ({ instruction, startsAt, timeZone, onSave, onRemove, onDismiss }) => {
+const InstructionEditor = ({
+  instruction,
+  startsAt,
+  timeZone,
+  onSave,
+  onRemove,
+  onDismiss,
+}) => {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: instruction ?? NEW_INSTRUCTION });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: instruction ?? NEW_INSTRUCTION,
+  });
 
   const getOffsetError = offsetMin => {
     if (Number.isNaN(offsetMin)) {
       return t('coordinator.duration.notWhole');
     }
-    return offsetMin > MAX_OFFSET_MIN ? t('coordinator.instruction.tooEarly') : undefined;
+    return offsetMin > MAX_OFFSET_MIN
+      ? t('coordinator.instruction.tooEarly')
+      : undefined;
   };
   const { field: offsetField } = useController({
     control,
@@ -51,21 +70,37 @@ const InstructionEditor = ({ instruction, startsAt, timeZone, onSave, onRemove, 
   });
   const offsetError = getOffsetError(offsetField.value);
 
-  const saveInstruction = handleSubmit(values => onSave({ ...values, text: values.text.trim() }));
+  const saveInstruction = handleSubmit(values =>
+    onSave({ ...values, text: values.text.trim() }),
+  );
 
   return (
     <Dialog
       visible
       title={t(`coordinator.instruction.${instruction ? 'edit' : 'new'}`)}
-      onDismiss={formState.isDirty ? () => setIsConfirmingDiscard(true) : onDismiss}
+      onDismiss={
+        formState.isDirty ? () => setIsConfirmingDiscard(true) : onDismiss
+      }
       actions={
         <>
           <Button label={t('common.done')} onPress={saveInstruction} />
-          {instruction && <Button variant="danger" label={t('coordinator.instruction.remove')} onPress={onRemove} />}
+          {instruction && (
+            <Button
+              variant="danger"
+              label={t('coordinator.instruction.remove')}
+              onPress={onRemove}
+            />
+          )}
         </>
       }
     >
-      <FormTextField control={control} name="text" rules={TEXT_RULES} label={t('coordinator.instruction.text')} multiline />
+      <FormTextField
+        control={control}
+        name="text"
+        rules={TEXT_RULES}
+        label={t('coordinator.instruction.text')}
+        multiline
+      />
       <DurationInput
         label={t('coordinator.instruction.offset')}
         value={offsetField.value}
@@ -75,8 +110,18 @@ const InstructionEditor = ({ instruction, startsAt, timeZone, onSave, onRemove, 
         units={UNITS}
         zeroLabel={t('coordinator.instruction.atStart')}
       />
-      {!offsetError && <ReminderPreview offsetMin={offsetField.value} startsAt={startsAt} timeZone={timeZone} />}
-      <DiscardDialog visible={isConfirmingDiscard} onDiscard={onDismiss} onDismiss={() => setIsConfirmingDiscard(false)} />
+      {!offsetError && (
+        <ReminderPreview
+          offsetMin={offsetField.value}
+          startsAt={startsAt}
+          timeZone={timeZone}
+        />
+      )}
+      <DiscardDialog
+        visible={isConfirmingDiscard}
+        onDiscard={onDismiss}
+        onDismiss={() => setIsConfirmingDiscard(false)}
+      />
     </Dialog>
   );
 };

@@ -9,10 +9,16 @@ const InstructionTiming = ({ offsetMin, startsAt, timeZone }) => {
   const { t } = useTranslation();
   const { formatReminderOffset } = useFormatters();
   return startsAt ? (
-    <ReminderLine startsAt={startsAt} offsetMin={offsetMin} timeZone={timeZone} />
+    <ReminderLine
+      startsAt={startsAt}
+      offsetMin={offsetMin}
+      timeZone={timeZone}
+    />
   ) : (
     <IconText icon="alarm-outline">
-      {t('coordinator.instruction.reminder', { offset: formatReminderOffset(offsetMin) })}
+      {t('coordinator.instruction.reminder', {
+        offset: formatReminderOffset(offsetMin),
+      })}
     </IconText>
   );
 };

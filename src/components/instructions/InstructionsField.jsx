@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardGroup, ListRow, NumberBadge, SectionHeader, Stack, Text } from '../common';
+import {
+  CardGroup,
+  ListRow,
+  NumberBadge,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../common';
 import InstructionEditor from './InstructionEditor';
 import InstructionTiming from './InstructionTiming';
 
@@ -13,14 +20,24 @@ const MAX_INSTRUCTION_COUNT = 20;
  * @param {{id?: string, text: string, remindOffsetMin: number}[]} props.value
  * @param {?string} [props.startsAt] With timeZone, adds each reminder's clock time.
  */
-const InstructionsField = ({ value: instructions, onChange, startsAt, timeZone, disabled }) => {
+const InstructionsField = ({
+  value: instructions,
+  onChange,
+  startsAt,
+  timeZone,
+  disabled,
+}) => {
   const { t } = useTranslation();
   const [editedIndex, setEditedIndex] = useState(null);
   const isFull = instructions.length >= MAX_INSTRUCTION_COUNT;
 
   const replaceEdited = replacements => {
     setEditedIndex(null);
-    onChange([...instructions.slice(0, editedIndex), ...replacements, ...instructions.slice(editedIndex + 1)]);
+    onChange([
+      ...instructions.slice(0, editedIndex),
+      ...replacements,
+      ...instructions.slice(editedIndex + 1),
+    ]);
   };
 
   return (
@@ -46,12 +63,20 @@ const InstructionsField = ({ value: instructions, onChange, startsAt, timeZone, 
               disabled={disabled}
               onPress={() => setEditedIndex(index)}
             >
-              <InstructionTiming offsetMin={instruction.remindOffsetMin} startsAt={startsAt} timeZone={timeZone} />
+              <InstructionTiming
+                offsetMin={instruction.remindOffsetMin}
+                startsAt={startsAt}
+                timeZone={timeZone}
+              />
             </ListRow>
           ))}
         </CardGroup>
       )}
-      {isFull && <Text variant="secondary">{t('coordinator.instruction.full', { max: MAX_INSTRUCTION_COUNT })}</Text>}
+      {isFull && (
+        <Text variant="secondary">
+          {t('coordinator.instruction.full', { max: MAX_INSTRUCTION_COUNT })}
+        </Text>
+      )}
       {editedIndex !== null && (
         <InstructionEditor
           instruction={instructions[editedIndex]}

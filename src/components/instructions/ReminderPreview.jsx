@@ -9,7 +9,9 @@ const ReminderPreview = ({ offsetMin, startsAt, timeZone }) => {
   const { t } = useTranslation();
   const formatters = useFormatters(timeZone);
   const now = useNow();
-  const title = t('coordinator.instruction.reminder', { offset: formatters.formatReminderOffset(offsetMin) });
+  const title = t('coordinator.instruction.reminder', {
+    offset: formatters.formatReminderOffset(offsetMin),
+  });
 
   if (!startsAt) {
     return <Notice tone="accent" icon="alarm-outline" title={title} />;
@@ -21,10 +23,13 @@ const ReminderPreview = ({ offsetMin, startsAt, timeZone }) => {
       tone={hasPassed ? 'warning' : 'accent'}
       icon="alarm-outline"
       title={title}
-      message={t(`coordinator.instruction.${hasPassed ? 'passed' : 'preview'}`, {
-        time: formatters.formatDateAtTime(dueAt),
-        zone: formatters.formatZoneName(timeZone),
-      })}
+      message={t(
+        `coordinator.instruction.${hasPassed ? 'passed' : 'preview'}`,
+        {
+          time: formatters.formatDateAtTime(dueAt),
+          zone: formatters.formatZoneName(timeZone),
+        },
+      )}
     />
   );
 };

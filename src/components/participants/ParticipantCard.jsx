@@ -2,9 +2,18 @@ import { Avatar, IconTile, ListCard } from '../common';
 
 const getLeading = (name, status) => {
   if (name) {
-    return <Avatar name={name} tone={status === 'withdrawn' ? 'neutral' : 'primary'} />;
+    return (
+      <Avatar
+        name={name}
+        tone={status === 'withdrawn' ? 'neutral' : 'primary'}
+      />
+    );
   }
-  return status === 'invited' ? <IconTile icon="mail-outline" tone="warning" /> : <IconTile icon="person-outline" tone="neutral" />;
+  return status === 'invited' ? (
+    <IconTile icon="mail-outline" tone="warning" />
+  ) : (
+    <IconTile icon="person-outline" tone="neutral" />
+  );
 };
 
 /**

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEnrolments } from '../../hooks/useEnrolments';
-import { Button, Dialog, Field, PickerButton, SearchField, Text } from '../common';
+import {
+  Button,
+  Dialog,
+  Field,
+  PickerButton,
+  SearchField,
+  Text,
+} from '../common';
 import QueryView from '../query/QueryView';
 import ParticipantCard from './ParticipantCard';
 
@@ -13,20 +20,37 @@ const ParticipantDialog = ({ studyId, onSelect, onDismiss }) => {
 
   const renderEnrolments = enrolments =>
     enrolments.length === 0 ? (
-      <Text color="textSecondary">{t(`coordinator.picker.${searchText ? 'noMatch' : 'empty'}`)}</Text>
+      <Text color="textSecondary">
+        {t(`coordinator.picker.${searchText ? 'noMatch' : 'empty'}`)}
+      </Text>
     ) : (
       enrolments.map(enrolment => (
-        <ParticipantCard key={enrolment.id} name={enrolment.displayName} number={enrolment.participantNumber} onPress={() => onSelect(enrolment)} />
+        <ParticipantCard
+          key={enrolment.id}
+          name={enrolment.displayName}
+          number={enrolment.participantNumber}
+          onPress={() => onSelect(enrolment)}
+        />
       ))
     );
 
   return (
     <Dialog visible title={t('coordinator.picker.title')} onDismiss={onDismiss}>
-      <SearchField label={t('coordinator.participants.search')} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('coordinator.participants.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <QueryView query={query} rowCount={3}>
         {renderEnrolments}
       </QueryView>
-      {query.hasNextPage && <Button variant="outline" label={t('coordinator.picker.more')} onPress={() => query.fetchNextPage()} />}
+      {query.hasNextPage && (
+        <Button
+          variant="outline"
+          label={t('coordinator.picker.more')}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
     </Dialog>
   );
 };
@@ -37,7 +61,14 @@ const ParticipantDialog = ({ studyId, onSelect, onDismiss }) => {
  * @param {?{displayName: string, participantNumber: string}} props.value
  * @param {Function} props.onChange Called with the chosen enrolment.
  */
-const ParticipantPicker = ({ studyId, value, onChange, error, hint, disabled }) => {
+const ParticipantPicker = ({
+  studyId,
+  value,
+  onChange,
+  error,
+  hint,
+  disabled,
+}) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('coordinator.picker.label');
@@ -59,7 +90,13 @@ const ParticipantPicker = ({ studyId, value, onChange, error, hint, disabled }) 
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ParticipantDialog studyId={studyId} onSelect={selectEnrolment} onDismiss={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ParticipantDialog
+          studyId={studyId}
+          onSelect={selectEnrolment}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
     </Field>
   );
 };
