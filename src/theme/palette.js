@@ -14,7 +14,7 @@ export const rolePalettes = {
 export const fixedColors = {
   onGradient: '#FFFFFF',
   heroPanel: 'rgba(0, 0, 0, 0.22)',
-  heroHighlight: 'rgba(255, 255, 255, 0.07)',
+
   badge: '#C5261B',
   scrim: 'rgba(6, 10, 16, 0.6)',
   shadow: 'rgba(6, 10, 16, 0.18)',

@@ -32,7 +32,7 @@ describe('participant', () => {
     user = api.addUser();
     api.addEnrolment({ participantId: user.id });
     await openSettings();
-    await getDiary({ platform, userId: user.id }).getDatabase();
+    await getDiary({ platform, userId: user.id }).read(() => {});
   });
 
   test('saves a new name', async () => {

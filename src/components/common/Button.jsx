@@ -76,7 +76,9 @@ const Button = ({
       }}
       style={[styles.button, surfaceStyle, style]}
     >
-      {variant === 'primary' && <GradientFill borderRadius={radii.card} />}
+      {variant === 'primary' && (
+        <GradientFill isHorizontal borderRadius={radii.card} />
+      )}
       {isBusy && (
         <View aria-hidden>
           <ActivityIndicator size={18} color={getColor(theme, color)} />

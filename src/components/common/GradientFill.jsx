@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
 /** Fills its parent with the role's gradient, clipped to `borderRadius`. */
-const GradientFill = ({ borderRadius }) => {
+const GradientFill = ({ borderRadius, isHorizontal }) => {
   const [startColor, endColor] = useTheme().gradient;
   const gradientId = useId();
   return (
@@ -20,7 +20,13 @@ const GradientFill = ({ borderRadius }) => {
         preserveAspectRatio="none"
       >
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0.3" x2="1" y2="0.7">
+          <LinearGradient
+            id={gradientId}
+            x1="0"
+            y1="0"
+            x2="1"
+            y2={isHorizontal ? 0 : 1}
+          >
             <Stop offset="0" stopColor={startColor} />
             <Stop offset="1" stopColor={endColor} />
           </LinearGradient>

@@ -20,10 +20,7 @@ const HeroCard = ({ children, style, ...cardProps }) => (
   <Card {...cardProps} style={[styles.card, style]}>
     <GradientFill />
     <View
-      style={[
-        styles.highlight,
-        { backgroundColor: useTheme().colors.heroHighlight },
-      ]}
+      style={[styles.highlight, { backgroundColor: useTheme().gradient[1] }]}
     />
     {children}
   </Card>
@@ -37,6 +34,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     overflow: 'hidden',
   },
+  // The gradient's own end colour, so that text keeps its contrast over it.
   highlight: {
     position: 'absolute',
     top: -85,
