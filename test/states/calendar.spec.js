@@ -7,11 +7,8 @@ const {
   setOffline,
   test,
 } = require('../support/e2e');
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const toggle = (page, name) => page.getByRole('switch', { name }).click();
+const { getButton, getText } = require('../support/e2e/account');
+const { toggleSwitch } = require('../support/e2e/deviceSync');
 
 const setCalendarState = async (page, changes) => {
   await callPlatform(page, 'calendar.setState', changes);
@@ -19,7 +16,7 @@ const setCalendarState = async (page, changes) => {
 };
 
 const captureWithText = async (page, text, stateName) => {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  await expect(getText(page, text)).toBeVisible();
   await captureState(page, `calendar/${stateName}`);
 };
 
@@ -41,32 +38,32 @@ const openPlan = async ({ factories, openPhone }) => {
 
 test('turning calendar sync on and off', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
-  await press(page, 'Sync');
+  await getButton(page, 'Sync').click();
   await captureWithText(page, 'How your next visit will look', 'off');
 
-  await toggle(page, 'Sync my visits');
+  await toggleSwitch(page, 'Sync my visits');
   await captureWithText(page, 'to start syncing', 'choose');
 
   await page.getByRole('combobox').selectOption({ label: 'Home (iCloud)' });
-  await toggle(page, 'Show details');
+  await toggleSwitch(page, 'Show details');
   await captureWithText(page, '2 visits in your calendar', 'synced');
 
   await setOffline(page, true);
   await captureWithText(page, 'Offline', 'offline');
 
-  await toggle(page, 'Sync my visits');
+  await toggleSwitch(page, 'Sync my visits');
   await captureWithText(page, 'Turn off calendar sync?', 'turn-off');
 });
 
 test('calendar sync problems', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
-  await press(page, 'Sync');
+  await getButton(page, 'Sync').click();
   await setCalendarState(page, { isGrantedOnRequest: false });
-  await toggle(page, 'Sync my visits');
+  await toggleSwitch(page, 'Sync my visits');
   await captureWithText(page, 'Calendar access is off', 'denied');
 
   await setCalendarState(page, { isGranted: true });
-  await toggle(page, 'Sync my visits');
+  await toggleSwitch(page, 'Sync my visits');
   await page.getByRole('combobox').selectOption({ label: 'Home (iCloud)' });
   await expect(page.getByText('2 visits in your calendar')).toBeVisible();
   await setCalendarState(page, { isFailing: true });
@@ -80,7 +77,7 @@ test('calendar sync problems', async ({ factories, openPhone }) => {
   await reopenApp(page);
   await captureWithText(page, 'No calendar can take new events', 'read-only');
 
-  await press(page, 'Back');
+  await getButton(page, 'Back').click();
   await captureWithText(page, 'calendar may be out of date', 'plan-warning');
 });
 
@@ -88,12 +85,12 @@ test('adding one visit', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
   await page.getByText('Week 4 blood tests').click();
   await setCalendarState(page, { isGrantedOnRequest: false });
-  await press(page, 'Add to calendar');
+  await getButton(page, 'Add to calendar').click();
   await captureWithText(page, 'Calendar access is off', 'add-denied');
 
   await setCalendarState(page, { isGranted: true });
   await captureWithText(page, 'Choose a calendar', 'add-choose');
 
-  await press(page, 'Add visit');
+  await getButton(page, 'Add visit').click();
   await captureWithText(page, 'In your calendar', 'added');
 });

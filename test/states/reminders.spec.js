@@ -8,9 +8,8 @@ const {
   setOffline,
   test,
 } = require('../support/e2e');
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+const { getButton, getText } = require('../support/e2e/account');
+const { toggleSwitch } = require('../support/e2e/deviceSync');
 
 const setPermissions = async (page, permissions) => {
   await callPlatform(page, 'notifications.setPermissions', permissions);
@@ -18,7 +17,7 @@ const setPermissions = async (page, permissions) => {
 };
 
 const captureWithText = async (page, text, stateName) => {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  await expect(getText(page, text)).toBeVisible();
   await captureState(page, `reminders/${stateName}`);
 };
 
@@ -30,12 +29,12 @@ test('opt-in card and its warnings', async ({ factories, openPhone }) => {
 
   await setPermissions(page, { isGrantedOnRequest: false });
   const restoreRoute = await failRoute(page, 'PATCH /me');
-  await press(page, 'Turn on');
+  await getButton(page, 'Turn on').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'reminders/opt-in-failed');
 
   await restoreRoute();
-  await press(page, 'Turn on');
+  await getButton(page, 'Turn on').click();
   await captureWithText(page, 'Notifications are blocked', 'plan-blocked');
 
   await setPermissions(page, { isGranted: true, canScheduleExact: false });
@@ -45,11 +44,11 @@ test('opt-in card and its warnings', async ({ factories, openPhone }) => {
 test('settings section', async ({ factories, openPhone }) => {
   const { participant } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: participant });
-  await press(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await captureWithText(page, 'only inside the app', 'settings-off');
 
   await setPermissions(page, { isGrantedOnRequest: false });
-  await page.getByRole('switch', { name: 'Push notifications' }).click();
+  await toggleSwitch(page, 'Push notifications');
   await captureWithText(page, 'Notifications are blocked', 'settings-blocked');
 
   await setPermissions(page, { isGranted: true, canScheduleExact: false });
@@ -84,7 +83,7 @@ test('due reminder and another account’s notification', async ({
   await page.clock.fastForward('31:00');
   await captureWithText(page, 'Reminder · Week 4 blood tests', 'due');
 
-  await press(page, 'Got it');
+  await getButton(page, 'Got it').click();
   await callPlatform(page, 'notifications.press', {
     data: { userId: 'another-account' },
   });
