@@ -60,7 +60,7 @@ const printUrlsWhenReady = async () => {
   );
   console.log(`
 Trialside is running. Ctrl-C stops it.
-  Preview  ${PREVIEW_URL}  (the first load waits for the bundle)
+  Preview  ${PREVIEW_URL}
   API      ${API_URL}
   Metro    ${METRO_URL}
   Logins   dev/logins.json

@@ -1,4 +1,5 @@
 const { once } = require('node:events');
+const { get } = require('node:http');
 const path = require('node:path');
 const connect = require('connect');
 const Metro = require('metro');
@@ -64,7 +65,11 @@ const startWatchingPreview = async ({ port, apiUrl }) => {
     { ...metroConfig, reporter: errorReporter },
     { watch: true },
   );
-  return startServer({ port, apiUrl, serveBundle: middleware });
+  const { url } = await startServer({ port, apiUrl, serveBundle: middleware });
+  // Starts the first build before a browser asks for it. The query matches index.html.
+  get(`${url}${BUNDLE_PATH}?platform=web&dev=true`, response =>
+    response.resume(),
+  );
 };
 
 /** Returns the source of a release bundle, unminified so that stack traces name functions. */

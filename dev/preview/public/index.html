@@ -8,7 +8,9 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      Building the preview. The first build takes about a minute.
+    </div>
     <script src="/settings.js"></script>
     <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
   </body>
