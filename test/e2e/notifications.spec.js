@@ -1,0 +1,75 @@
+const {
+  test,
+  expect,
+  getInstant,
+  relaunchApp,
+  setOffline,
+  cutOffApi,
+} = require('../support/e2e');
+
+test('acceptance 10: tapping one of two unread notifications opens its visit and leaves one unread', async ({
+  factories,
+  openPhone,
+}) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  await factories.createVisit(participant, { title: 'Blood tests' });
+  await factories.createVisit(participant, {
+    title: 'Heart scan',
+    startsAt: getInstant(9, '10:00'),
+  });
+  const page = await openPhone({ user: participant });
+  await page.getByRole('tab', { name: 'Notifications, 2 unread' }).click();
+  await page.getByRole('tab', { name: 'Unread (2)' }).click();
+
+  await page.getByRole('button', { name: /New visit, Heart scan/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Heart scan' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Unread (1)' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /New visit/ })).toHaveText([
+    /Blood tests/,
+  ]);
+});
+
+test('Plan, Visit Detail and Notifications open after a launch with no network', async ({
+  factories,
+  openPhone,
+}) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  await factories.createVisit(participant, {
+    title: 'Heart scan',
+    startsAt: getInstant(9, '10:00'),
+  });
+  const page = await openPhone({ user: participant });
+  await page.getByRole('tab', { name: 'Notifications, 1 unread' }).click();
+  await expect(page.getByRole('button', { name: /New visit/ })).toBeVisible();
+
+  await setOffline(page, true);
+  await relaunchApp(page);
+
+  await expect(page.getByText(/Offline.*last updated/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Heart scan/ })).toBeVisible();
+  await page.getByRole('tab', { name: /Notifications/ }).click();
+  await page.getByRole('button', { name: /New visit/ }).click();
+  await expect(
+    page.getByRole('button', { name: "I'll be there" }),
+  ).toBeDisabled();
+});
+
+test('Plan recovers by itself when the server is reachable again', async ({
+  factories,
+  openPhone,
+}) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  const page = await openPhone({ user: participant });
+  await expect(page.getByText('No visits scheduled yet')).toBeVisible();
+  const restoreApi = await cutOffApi(page);
+  await relaunchApp(page);
+  await expect(page.getByText(/Offline/)).toBeVisible();
+  await factories.createVisit(participant, { title: 'Heart scan' });
+
+  await restoreApi();
+
+  await expect(page.getByRole('button', { name: /Heart scan/ })).toBeVisible();
+  await expect(page.getByText(/Offline/)).toBeHidden();
+});
