@@ -8,7 +8,9 @@ import typer
 from sqlalchemy import make_url, update
 
 from dev import databases
+from dev.fakes import create_fake_gateways
 from dev.settings import load_dev_settings
+from trialside import jobs
 from trialside.clock import get_utc_now
 from trialside.codes import normalize_code
 from trialside.database import open_standalone_session
@@ -35,6 +37,13 @@ def prepare(seed: bool = False) -> None:
 def drop_database() -> None:
     """Drop the database that DATABASE_URL names."""
     databases.drop_database(load_dev_settings().database_url)
+
+
+@cli.command()
+def run_jobs() -> None:
+    """Record due reminders and drain the outbox once, without Redis."""
+    settings = load_dev_settings()
+    asyncio.run(jobs.run_jobs(settings, create_fake_gateways(settings.dev_record_directory)))
 
 
 async def backdate_code(code: str) -> None:

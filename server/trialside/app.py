@@ -7,9 +7,12 @@ from fastapi import FastAPI
 
 from trialside import health
 from trialside.accounts.router import router as accounts_router
+from trialside.action_items.router import router as action_items_router
+from trialside.audit.router import router as audit_router
 from trialside.clock import Clock, get_utc_now
 from trialside.context import AppContext
 from trialside.database import Database
+from trialside.enrolments.router import router as enrolments_router
 from trialside.error_handlers import ErrorResponse, register_error_handlers
 from trialside.events.hub import EventHub
 from trialside.events.listener import forward_events
@@ -17,13 +20,26 @@ from trialside.events.router import router as events_router
 from trialside.faqs.router import router as faqs_router
 from trialside.gateways.protocols import Gateways
 from trialside.no_store import NoStoreMiddleware
+from trialside.notifications.router import router as notifications_router
+from trialside.schedules.router import router as schedules_router
 from trialside.settings import Settings
 from trialside.studies.router import router as studies_router
+from trialside.visit_replies.router import router as visit_replies_router
+from trialside.visit_templates.router import router as visit_templates_router
+from trialside.visits.router import router as visits_router
 
 ROUTERS = [
     health.router,
     accounts_router,
     studies_router,
+    enrolments_router,
+    visits_router,
+    visit_replies_router,
+    notifications_router,
+    visit_templates_router,
+    schedules_router,
+    action_items_router,
+    audit_router,
     faqs_router,
     events_router,
 ]

@@ -29,7 +29,7 @@ async def publish_invalidation(
     db_session: AsyncSession,
     resources: Iterable[Resource],
     *,
-    user_ids: Iterable[UUID] = (),
+    user_ids: Iterable[UUID | None] = (),
     coordinators_of: UUID | None = None,
     participants_of: UUID | None = None,
 ) -> None:
@@ -38,7 +38,7 @@ async def publish_invalidation(
         PUBLISH_INVALIDATION,
         {
             "resources": list(resources),
-            "user_ids": list(user_ids),
+            "user_ids": [user_id for user_id in user_ids if user_id is not None],
             "coordinators_of": coordinators_of,
             "participants_of": participants_of,
         },

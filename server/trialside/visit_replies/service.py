@@ -1,0 +1,96 @@
+"""Replies to a visit and seen marks. None of them changes the visit's version."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trialside.accounts.sessions import Caller
+from trialside.errors import ConflictError
+from trialside.notifications.service import NewNotification, send_notifications
+from trialside.visits import writes
+from trialside.visits.changes import check_version, describe_visit
+from trialside.visits.models import OPEN_STATUSES
+from trialside.visits.queries import get_visit
+from trialside.visits.schemas import VisitRecord, VisitReply
+
+
+def check_open(visit: VisitRecord) -> None:
+    if visit.status not in OPEN_STATUSES:
+        raise ConflictError(f"Visit has status={visit.status}", code="visit_closed")
+
+
+def is_repeated_reply(visit: VisitRecord, reply: VisitReply) -> bool:
+    current = visit.reply
+    return current is not None and (current.kind, current.note) == (reply.kind, reply.note)
+
+
+async def save_participant_reply(
+    db_session: AsyncSession,
+    *,
+    participant: Caller,
+    visit_id: UUID,
+    version: int,
+    reply: VisitReply,
+) -> VisitRecord:
+    visit = await get_visit(db_session, caller=participant, visit_id=visit_id, lock=True)
+    check_version(visit, version)
+    check_open(visit)
+    if visit.starts_at <= reply.created_at:
+        raise ConflictError("Visit has started", code="visit_closed")
+    if is_repeated_reply(visit, reply) and visit.is_seen:
+        return visit
+    visit = await writes.update_visit_row(db_session, visit, reply=reply, is_seen=True)
+    await writes.audit_visit(
+        db_session,
+        visit,
+        "confirm" if reply.kind == "confirmed" else "request_reschedule",
+        actor=participant,
+        now=reply.created_at,
+        reason=reply.note,
+    )
+    await writes.publish_visit_change(db_session, visit)
+    return visit
+
+
+async def decline_reschedule_request(
+    db_session: AsyncSession, *, coordinator: Caller, visit_id: UUID, note: str, now: datetime
+) -> VisitRecord:
+    visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
+    reply = VisitReply(kind="reschedule_declined", note=note, created_at=now)
+    if is_repeated_reply(visit, reply):
+        return visit
+    if visit.reply is None or visit.reply.kind != "reschedule_requested":
+        raise ConflictError("Visit has no pending reschedule request", code="version_conflict")
+    check_open(visit)
+    visit = await writes.update_visit_row(
+        db_session, visit, reply=reply, is_seen=False, is_contacted=False
+    )
+    details = describe_visit(visit, "reschedule_declined", note=note)
+    notification = NewNotification(visit, details, visit_id=visit.id)
+    await send_notifications(db_session, [notification], now=now)
+    await writes.audit_visit(
+        db_session, visit, "decline_reschedule", actor=coordinator, now=now, reason=note
+    )
+    await writes.publish_visit_change(db_session, visit)
+    return visit
+
+
+async def mark_visit_seen(
+    db_session: AsyncSession, *, participant: Caller, visit_id: UUID, version: int
+) -> None:
+    visit = await get_visit(db_session, caller=participant, visit_id=visit_id, lock=True)
+    if version == visit.version and not visit.is_seen:
+        await writes.update_visit_row(db_session, visit, is_seen=True)
+        await writes.publish_visit_change(db_session, visit)
+
+
+async def mark_participant_contacted(
+    db_session: AsyncSession, *, coordinator: Caller, visit_id: UUID, version: int, now: datetime
+) -> None:
+    visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
+    check_version(visit, version)
+    if not visit.is_contacted:
+        await writes.update_visit_row(db_session, visit, is_contacted=True)
+        await writes.audit_visit(db_session, visit, "contact", actor=coordinator, now=now)
+        await writes.publish_visit_change(db_session, visit)
