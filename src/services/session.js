@@ -1,3 +1,4 @@
+import { deleteMe } from '../api/accountSecurity';
 import * as authApi from '../api/auth';
 import { createHttpClient } from '../api/client';
 import { logError } from '../utils/logError';
@@ -10,6 +11,7 @@ import {
   removeCredentials,
   saveCredentials,
 } from './credentials';
+import { deleteDiary } from './diary/diary';
 import { getLocaleStore } from './locale';
 import { setMe } from './queries/me';
 import { createQueryClient } from './queryClient';
@@ -29,6 +31,7 @@ const createSessionStore = platform => {
   const enqueue = createSerialQueue();
   const publicHttp = createHttpClient({ server: platform.server });
   const localeStore = getLocaleStore(platform);
+  let pendingDeletion = null;
 
   const endSession = (account, reason) => {
     if (account.isClosed) {
@@ -40,16 +43,25 @@ const createSessionStore = platform => {
       await closeAccount({ platform, account, reason });
       await removeCredentials(platform);
       if (reason === 'deleted') {
+        await deleteDiary({ platform, userId: account.userId });
         await removeDeviceDatabase({ platform, userId: account.userId });
       }
     }).catch(error => logError('endSession', error));
+  };
+
+  // Deletion revokes the socket before its response arrives, which is no expiry.
+  const expireSession = async account => {
+    if (pendingDeletion) {
+      await Promise.allSettled([pendingDeletion]);
+    }
+    await endSession(account, 'expired');
   };
 
   const activateAccount = async (credentials, user) => {
     const account = await openAccount({
       platform,
       credentials,
-      onUnauthorized: expiredAccount => endSession(expiredAccount, 'expired'),
+      onUnauthorized: expireSession,
     });
     if (user) {
       setMe(account, user);
@@ -98,6 +110,17 @@ const createSessionStore = platform => {
     ]);
   };
 
+  /** Deletes the account on the server, then its data on this phone, diary included. */
+  const deleteAccount = password => {
+    const { account } = store.getState();
+    pendingDeletion = deleteMe(account.http, password)
+      .then(() => endSession(account, 'deleted'))
+      .finally(() => {
+        pendingDeletion = null;
+      });
+    return pendingDeletion;
+  };
+
   /** Recovers from 'storageError' by discarding the device database. The diary stays. */
   const resetDeviceDatabase = async () => {
     await enqueueStorageTask(async () => {
@@ -118,6 +141,7 @@ const createSessionStore = platform => {
     restore,
     startSession,
     signOut,
+    deleteAccount,
     resetDeviceDatabase,
     signIn: async credentials =>
       startSession(await authApi.signIn(publicHttp, credentials)),
@@ -127,8 +151,6 @@ const createSessionStore = platform => {
         await authApi.register(publicHttp, { ...registration, language }),
       );
     },
-    /** Ends the session of an account that the server has deleted. */
-    endDeletedSession: account => endSession(account, 'deleted'),
   };
 };
 

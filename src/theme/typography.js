@@ -17,6 +17,7 @@ export const typography = {
   display: createTextStyle(36, 44, extraBold),
   title: createTextStyle(28, 34, extraBold),
   headline: createTextStyle(22, 28, extraBold),
+  subheadline: createTextStyle(19, 25, extraBold),
   section: createTextStyle(17, 22, extraBold),
   rowTitle: createTextStyle(16, 23, bold),
   body: createTextStyle(16, 23, medium),

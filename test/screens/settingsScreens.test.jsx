@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi';
 import { getDiary, getDiaryDatabaseName } from '../../src/services/diary/diary';
+import { getSessionStore } from '../../src/services/session';
 import { pressButton, submitForm } from '../support/forms';
 import { renderApp } from '../support/renderApp';
 
@@ -112,6 +113,19 @@ describe('participant', () => {
 
     await screen.findByText('Your account has been deleted');
     await waitFor(async () => expect(await hasDiaryFile()).toBe(false));
+  });
+
+  test('a revocation that precedes the deletion response is not reported as an expiry', async () => {
+    const releaseRequest = api.hold('POST /me/delete');
+    await deleteAccount(user.password);
+    await waitFor(() => expect(api.requests.at(-1).url).toBe('/me/delete'));
+
+    getSessionStore(platform).getState().account.expire();
+    releaseRequest();
+
+    expect(
+      await screen.findByText('Your account has been deleted'),
+    ).toBeOnTheScreen();
   });
 
   test('a refused deletion keeps the diary', async () => {

@@ -1,20 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../../theme';
-import {
-  Icon,
-  Screen,
-  Stack,
-  Text,
-  useHasLargeText,
-  useIsCompact,
-} from '../common';
+import { Icon, Screen, Stack, Text, useIsCompact } from '../common';
 
 /** The frame of the sign-in and joining screens: mesh, icon, title and message. */
 const AuthScreen = ({ icon, title, message, children, ...screenProps }) => {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const hasLargeText = useHasLargeText();
+
   return (
     <Screen {...screenProps} hasMesh contentStyle={styles.content}>
       {icon && !isCompact && (
@@ -23,7 +16,7 @@ const AuthScreen = ({ icon, title, message, children, ...screenProps }) => {
         </View>
       )}
       <Stack gap="sm" style={styles.introduction}>
-        <Text variant={hasLargeText ? 'section' : 'title'} role="heading">
+        <Text variant="title" role="heading">
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>

@@ -8,15 +8,14 @@ import IconButton from './IconButton';
 import SlideIn from './SlideIn';
 import Stack from './Stack';
 import Text from './Text';
-import { useHasLargeText } from './useTextScale';
 
 const DialogHeader = ({ title, onDismiss }) => {
   const { t } = useTranslation();
-  const variant = useHasLargeText() ? 'section' : 'headline';
+
   return (
     <View style={styles.header}>
       <Text
-        variant={variant}
+        variant="headline"
         role="heading"
         aria-level={2}
         style={styles.title}

@@ -55,12 +55,7 @@ const EmptyState = ({
       {!hasLargeText && (
         <Illustration icon={icon} badgeIcon={badgeIcon} tone={tone} />
       )}
-      <Text
-        variant={hasLargeText ? 'section' : 'headline'}
-        role="heading"
-        aria-level={2}
-        align="center"
-      >
+      <Text variant="headline" role="heading" aria-level={2} align="center">
         {title}
       </Text>
       {Boolean(message) && (

@@ -88,7 +88,7 @@ const WelcomeScreen = ({ navigation }) => {
     >
       {!hasLargeText && <BrandMark />}
       <Stack gap="xs">
-        <Text variant={hasLargeText ? 'headline' : 'display'} role="heading">
+        <Text variant="display" role="heading">
           Trialside
         </Text>
         <Text

@@ -14,9 +14,9 @@ import {
 } from '../../components/common';
 import FactSection from '../../components/settings/FactSection';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useDeleteAccount } from '../../hooks/useAccountSecurity';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMe } from '../../hooks/useMe';
+import { useSession } from '../../hooks/useSession';
 
 const FACTS_BY_ROLE = {
   participant: {
@@ -35,7 +35,7 @@ const FACTS_BY_ROLE = {
 
 const PasswordDialog = ({ role, onDismiss }) => {
   const { t } = useTranslation();
-  const deleteAccount = useDeleteAccount();
+  const { deleteAccount } = useSession();
   const form = useAccountForm({
     defaultValues: { password: '' },
     fieldByErrorCode: { wrong_password: 'password' },
