@@ -9,7 +9,7 @@ import {
   getNewPasswordRules,
   MIN_PASSWORD_LENGTH,
 } from '../../utils/accountRules';
-import { CodeInput, Field, FormTextField, Notice } from '../common';
+import { CodeInput, Field, FormTextField } from '../common';
 
 export const NameField = fieldProps => {
   const { t } = useTranslation();
@@ -89,14 +89,9 @@ export const CodeField = ({ control, setFocus, nextField, label }) => {
         hasError={fieldState.invalid}
         returnKeyType="next"
         submitBehavior="submit"
-        blurOnSubmit={false}
         onChange={field.onChange}
         onSubmit={() => setFocus(nextField)}
       />
     </Field>
   );
 };
-
-/** Shows the `formError` of useAccountForm, if there is one. */
-export const FormError = ({ message }) =>
-  message ? <Notice tone="error" message={message} /> : null;

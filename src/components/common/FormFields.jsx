@@ -17,7 +17,6 @@ export const FormTextField = ({
   const nextFieldProps = nextField && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
-    blurOnSubmit: false,
     onSubmitEditing: () => setFocus(nextField),
   };
   return (

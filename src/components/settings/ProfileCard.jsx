@@ -4,15 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMe, useUpdateMe } from '../../hooks/useMe';
-import { FormError, NameField } from '../auth/AccountFields';
-import {
-  Avatar,
-  Button,
-  Dialog,
-  ListCard,
-  useHasLargeText,
-  useToast,
-} from '../common';
+import { NameField } from '../auth/AccountFields';
+import FormSubmit from '../auth/FormSubmit';
+import { Avatar, Dialog, ListCard, useHasLargeText, useToast } from '../common';
 
 const NameDialog = ({ displayName, onDismiss }) => {
   const { t } = useTranslation();
@@ -32,10 +26,9 @@ const NameDialog = ({ displayName, onDismiss }) => {
       visible
       title={t('settings.name.title')}
       onDismiss={onDismiss}
-      actions={<Button label={t('common.save')} {...form.buttonProps} />}
+      actions={<FormSubmit form={form} label={t('common.save')} />}
     >
       <NameField {...form.lastFieldProps} />
-      <FormError message={form.formError} />
     </Dialog>
   );
 };

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   CodeField,
   EmailField,
-  FormError,
   NameField,
   NewPasswordField,
 } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
-import { Button, Text } from '../../components/common';
+import FormSubmit from '../../components/auth/FormSubmit';
+import { Text } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { ThemeProvider } from '../../theme';
@@ -32,9 +32,7 @@ const AcceptInvitationScreen = () => {
       <AuthScreen
         title={t('auth.invitation.heading')}
         message={t('auth.invitation.message')}
-        footer={
-          <Button label={t('auth.invitation.submit')} {...form.buttonProps} />
-        }
+        footer={<FormSubmit form={form} label={t('auth.invitation.submit')} />}
       >
         <CodeField
           {...form.fieldProps}
@@ -48,7 +46,6 @@ const AcceptInvitationScreen = () => {
         />
         <NameField {...form.fieldProps} nextField="password" />
         <NewPasswordField {...form.lastFieldProps} />
-        <FormError message={form.formError} />
         <Text variant="secondary">{t('auth.invitation.existingAccount')}</Text>
       </AuthScreen>
     </ThemeProvider>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   EmailField,
-  FormError,
   NameField,
   NewPasswordField,
 } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
-import { Button, ListCard } from '../../components/common';
+import FormSubmit from '../../components/auth/FormSubmit';
+import { ListCard } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
 
@@ -24,14 +24,11 @@ const CreateAccountScreen = ({ navigation }) => {
     <AuthScreen
       title={t('auth.register.heading')}
       message={t('auth.register.message')}
-      footer={
-        <Button label={t('auth.register.submit')} {...form.buttonProps} />
-      }
+      footer={<FormSubmit form={form} label={t('auth.register.submit')} />}
     >
       <NameField {...form.fieldProps} nextField="email" />
       <EmailField {...form.fieldProps} nextField="password" />
       <NewPasswordField {...form.lastFieldProps} />
-      <FormError message={form.formError} />
       <ListCard
         icon="people-outline"
         tone="info"

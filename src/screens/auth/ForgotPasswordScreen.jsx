@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmailField, FormError } from '../../components/auth/AccountFields';
+import { EmailField } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
-import { Button } from '../../components/common';
+import FormSubmit from '../../components/auth/FormSubmit';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
 
@@ -22,10 +22,9 @@ const ForgotPasswordScreen = ({ navigation, route }) => {
       icon="mail-outline"
       title={t('auth.forgot.heading')}
       message={t('auth.forgot.message')}
-      footer={<Button label={t('auth.forgot.submit')} {...form.buttonProps} />}
+      footer={<FormSubmit form={form} label={t('auth.forgot.submit')} />}
     >
       <EmailField {...form.lastFieldProps} />
-      <FormError message={form.formError} />
     </AuthScreen>
   );
 };

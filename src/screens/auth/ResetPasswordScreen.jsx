@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CodeField,
-  FormError,
   NewPasswordField,
 } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
+import FormSubmit from '../../components/auth/FormSubmit';
 import { Button, useToast } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
@@ -32,7 +32,7 @@ const ResetPasswordScreen = ({ route }) => {
       icon="mail-open-outline"
       title={t('auth.reset.heading')}
       message={t('auth.reset.message', { email })}
-      footer={<Button label={t('auth.reset.submit')} {...form.buttonProps} />}
+      footer={<FormSubmit form={form} label={t('auth.reset.submit')} />}
     >
       <CodeField
         {...form.fieldProps}
@@ -43,7 +43,6 @@ const ResetPasswordScreen = ({ route }) => {
         {...form.lastFieldProps}
         label={t('auth.newPassword')}
       />
-      <FormError message={form.formError} />
       <Button
         variant="text"
         label={t('auth.reset.resend')}

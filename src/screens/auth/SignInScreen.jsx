@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import {
   CurrentPasswordField,
   EmailField,
-  FormError,
 } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
-import { Button, TextAction } from '../../components/common';
+import FormSubmit from '../../components/auth/FormSubmit';
+import { TextAction } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { spacing } from '../../theme';
@@ -26,11 +26,10 @@ const SignInScreen = ({ navigation }) => {
       icon="person-outline"
       title={t('auth.signIn.heading')}
       message={t('auth.signIn.message')}
-      footer={<Button label={t('auth.signIn.title')} {...form.buttonProps} />}
+      footer={<FormSubmit form={form} label={t('auth.signIn.title')} />}
     >
       <EmailField {...form.fieldProps} nextField="password" />
       <CurrentPasswordField {...form.lastFieldProps} />
-      <FormError message={form.formError} />
       <TextAction
         label={t('auth.signIn.forgot')}
         style={styles.link}

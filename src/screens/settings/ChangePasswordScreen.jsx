@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CurrentPasswordField,
-  FormError,
   NewPasswordField,
 } from '../../components/auth/AccountFields';
+import FormSubmit from '../../components/auth/FormSubmit';
 import {
-  Button,
   Notice,
   OfflineBanner,
   Screen,
@@ -38,10 +37,10 @@ const ChangePasswordScreen = ({ navigation }) => {
     <Screen
       title={t('settings.password.title')}
       footer={
-        <Button
+        <FormSubmit
+          form={form}
           label={t('settings.password.submit')}
           disabled={isOffline}
-          {...form.buttonProps}
         />
       }
     >
@@ -57,7 +56,6 @@ const ChangePasswordScreen = ({ navigation }) => {
         name="newPassword"
         label={t('auth.newPassword')}
       />
-      <FormError message={form.formError} />
       <Notice
         icon="phone-portrait-outline"
         message={t('settings.password.notice')}

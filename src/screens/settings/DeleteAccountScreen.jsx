@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CurrentPasswordField,
-  FormError,
-} from '../../components/auth/AccountFields';
+import { CurrentPasswordField } from '../../components/auth/AccountFields';
+import FormSubmit from '../../components/auth/FormSubmit';
 import {
   Button,
   Dialog,
@@ -50,10 +48,10 @@ const PasswordDialog = ({ role, onDismiss }) => {
       onDismiss={onDismiss}
       actions={
         <>
-          <Button
+          <FormSubmit
+            form={form}
             variant="danger"
             label={t('settings.deleteAccount.confirm')}
-            {...form.buttonProps}
           />
           <Button
             variant="outline"
@@ -64,7 +62,6 @@ const PasswordDialog = ({ role, onDismiss }) => {
       }
     >
       <CurrentPasswordField {...form.fieldProps} returnKeyType="done" />
-      <FormError message={form.formError} />
     </Dialog>
   );
 };
