@@ -6,9 +6,11 @@ from typing import Any
 from fastapi import FastAPI
 
 from trialside import health
+from trialside.account_security.router import router as account_security_router
 from trialside.accounts.router import router as accounts_router
 from trialside.action_items.router import router as action_items_router
 from trialside.audit.router import router as audit_router
+from trialside.body_limit import BodyLimitMiddleware
 from trialside.clock import Clock, get_utc_now
 from trialside.context import AppContext
 from trialside.database import Database
@@ -24,6 +26,7 @@ from trialside.notifications.router import router as notifications_router
 from trialside.schedules.router import router as schedules_router
 from trialside.settings import Settings
 from trialside.studies.router import router as studies_router
+from trialside.team.router import router as team_router
 from trialside.visit_replies.router import router as visit_replies_router
 from trialside.visit_templates.router import router as visit_templates_router
 from trialside.visits.router import router as visits_router
@@ -31,6 +34,8 @@ from trialside.visits.router import router as visits_router
 ROUTERS = [
     health.router,
     accounts_router,
+    account_security_router,
+    team_router,
     studies_router,
     enrolments_router,
     visits_router,
@@ -71,6 +76,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)

@@ -4,8 +4,10 @@ import gc
 
 from trialside.app import create_app
 from trialside.gateways.factory import create_gateways
+from trialside.logs import configure_logging
 from trialside.settings import Settings
 
+configure_logging()
 settings = Settings()
 app = create_app(settings, create_gateways(settings))
 

@@ -48,6 +48,9 @@ class Account:
     patch = partialmethod(request, "PATCH")
     delete = partialmethod(request, "DELETE")
 
+    def sign_in(self, password=PASSWORD):
+        return self.client.post("/auth/sign-in", json={"email": self.email, "password": password})
+
     def renew_session(self):
         """Replace the token with that of a new session, as after the clock has moved."""
         context = self.client.app.state.context

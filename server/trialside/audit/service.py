@@ -8,6 +8,7 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
 from trialside.audit.models import AuditAction, AuditEvent, EntityType
 
@@ -31,7 +32,7 @@ def serialize_values(values: Mapping[str, Any] | None) -> dict[str, Any] | None:
 async def record_audit_event(
     db_session: AsyncSession,
     *,
-    actor: Caller,
+    actor: Caller | User,
     now: datetime,
     study_id: UUID,
     entity_type: EntityType,
