@@ -4,13 +4,13 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
-from tests.support.accounts import PASSWORD, run_in_transaction
+from tests.support.accounts import PASSWORD
 from tests.support.factories import build_enrolment, get_error, list_items
 from tests.support.mail import post_invitation
 from trialside.app import create_app
+from trialside.jobs import delete_expired_rows
 from trialside.rate_limits.addresses import group_address
 from trialside.rate_limits.models import RateLimitCounter
-from trialside.rate_limits.service import delete_expired_counters
 
 WRONG_CODE = "ABCD2345"
 PHONE = "+4915123456789"
@@ -162,12 +162,12 @@ def test_parallel_guesses_cannot_exceed_the_limit(new_participant):
     assert sorted(response.status_code for response in responses) == [404] * 10 + [429] * 20
 
 
-def test_cleanup_deletes_only_expired_counters(client, database, clock, new_participant):
+def test_cleanup_deletes_only_expired_counters(client, settings, database, clock, new_participant):
     new_participant.sign_in("wrong")
     clock.advance(minutes=15)
     guess_enrolment_code(new_participant)
 
-    run_in_transaction(client, lambda db_session: delete_expired_counters(db_session, now=clock()))
+    client.portal.call(delete_expired_rows, settings, clock)
 
     assert database.scalar(select(func.count()).select_from(RateLimitCounter)) == 2
 

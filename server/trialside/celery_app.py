@@ -3,10 +3,12 @@ import asyncio
 from celery import Celery
 
 from trialside.gateways.protocols import Gateways
-from trialside.jobs import run_jobs
+from trialside.jobs import delete_expired_rows, run_jobs
 from trialside.settings import WorkerSettings
 
 TASK_NAME = "trialside.run_jobs"
+CLEANUP_TASK_NAME = "trialside.delete_expired_rows"
+CLEANUP_INTERVAL_SECONDS = 3600
 POLL_INTERVAL_SECONDS = 2
 # The next poll replaces a missed one, so a backlog of polls is discarded.
 POLL_EXPIRY_SECONDS = 30
@@ -26,12 +28,17 @@ def create_celery_app(settings: WorkerSettings, gateways: Gateways) -> Celery:
                 "task": TASK_NAME,
                 "schedule": POLL_INTERVAL_SECONDS,
                 "options": {"expires": POLL_EXPIRY_SECONDS},
-            }
+            },
+            CLEANUP_TASK_NAME: {"task": CLEANUP_TASK_NAME, "schedule": CLEANUP_INTERVAL_SECONDS},
         },
     )
 
     @app.task(name=TASK_NAME)
     def run_jobs_task() -> None:
         asyncio.run(run_jobs(settings, gateways))
+
+    @app.task(name=CLEANUP_TASK_NAME)
+    def delete_expired_rows_task() -> None:
+        asyncio.run(delete_expired_rows(settings))
 
     return app

@@ -2,10 +2,12 @@
 
 import time
 
+from trialside.account_security.reset import delete_expired_reset_codes
 from trialside.clock import Clock, get_utc_now
 from trialside.database import open_standalone_session
 from trialside.gateways.protocols import Gateways
 from trialside.outbox.delivery import deliver_outbox_batch
+from trialside.rate_limits.service import delete_expired_counters
 from trialside.reminders.service import record_due_reminder_batch
 from trialside.settings import Settings
 
@@ -29,3 +31,10 @@ async def run_jobs(settings: Settings, gateways: Gateways, clock: Clock = get_ut
             now=clock(),
         ):
             await db_session.commit()
+
+
+async def delete_expired_rows(settings: Settings, clock: Clock = get_utc_now) -> None:
+    async with open_standalone_session(settings.database_url) as db_session:
+        await delete_expired_counters(db_session, now=clock())
+        await delete_expired_reset_codes(db_session, now=clock())
+        await db_session.commit()

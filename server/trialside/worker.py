@@ -1,8 +1,17 @@
 """Production Celery entry point: celery -A trialside.worker worker, and beat."""
 
+from celery.signals import setup_logging
+
 from trialside.celery_app import create_celery_app
 from trialside.gateways.factory import create_gateways
+from trialside.logs import configure_logging
 from trialside.settings import WorkerSettings
+
+
+@setup_logging.connect
+def replace_celery_logging(**_: object) -> None:
+    configure_logging()
+
 
 settings = WorkerSettings()
 app = create_celery_app(settings, create_gateways(settings))

@@ -11,14 +11,16 @@ from trialside.accounts.sessions import Caller
 from trialside.audit.models import AuditAction
 from trialside.audit.service import record_audit_event
 from trialside.codes import generate_code
+from trialside.context import AppContext
 from trialside.database import insert_if_absent
 from trialside.enrolments.models import Enrolment
 from trialside.enrolments.schemas import EnrolmentCreate
 from trialside.errors import ConflictError, IdConflictError, InvalidFieldsError, NotFoundError
 from trialside.events.service import publish_invalidation
-from trialside.gateways.protocols import Gateways
 from trialside.outbox.service import SmsPayload, enqueue_messages
 from trialside.phones import parse_phone
+from trialside.rate_limits.quotas import get_sms_quotas
+from trialside.rate_limits.service import consume_quotas
 from trialside.studies.access import get_managed_study, is_managed_by
 from trialside.studies.models import Study
 from trialside.visits.service import cancel_future_visits
@@ -86,15 +88,18 @@ async def enqueue_code_sms(
     enrolment: Enrolment,
     *,
     coordinator: Caller,
-    gateways: Gateways,
+    context: AppContext,
     now: datetime,
 ) -> None:
     """The text is in the coordinator's language, because the participant has no account yet."""
     if enrolment.phone is None:
         raise InvalidFieldsError({"phone": "required"})
-    if gateways.sms is None:
+    if context.gateways.sms is None:
         enrolment.sms_status = "unavailable"
         return
+    await consume_quotas(
+        context, get_sms_quotas(phone=enrolment.phone, coordinator_id=coordinator.id)
+    )
     enrolment.sms_status = "queued"
     payload = SmsPayload(
         enrolment_id=enrolment.id, code=enrolment.code, language=coordinator.language
@@ -107,7 +112,7 @@ async def create_enrolment(
     *,
     coordinator: Caller,
     request: EnrolmentCreate,
-    gateways: Gateways,
+    context: AppContext,
     now: datetime,
 ) -> None:
     study = await get_managed_study(
@@ -135,7 +140,7 @@ async def create_enrolment(
         return
     if request.send_sms:
         await enqueue_code_sms(
-            db_session, enrolment, coordinator=coordinator, gateways=gateways, now=now
+            db_session, enrolment, coordinator=coordinator, context=context, now=now
         )
     new_values = {"participant_number": enrolment.participant_number, "status": "invited"}
     await record_enrolment_change(
@@ -165,7 +170,7 @@ async def reissue_code(
     *,
     coordinator: Caller,
     send_sms: bool,
-    gateways: Gateways,
+    context: AppContext,
     now: datetime,
 ) -> None:
     if enrolment.status != "invited":
@@ -176,7 +181,7 @@ async def reissue_code(
     enrolment.sms_status = None
     if send_sms:
         await enqueue_code_sms(
-            db_session, enrolment, coordinator=coordinator, gateways=gateways, now=now
+            db_session, enrolment, coordinator=coordinator, context=context, now=now
         )
     await record_enrolment_change(db_session, enrolment, "reissue", actor=coordinator, now=now)
 
