@@ -54,7 +54,7 @@ const VisitFields = ({ control, visit, timeZone }) => {
         name="start"
         rules={{
           validate: value => validateStart(value, timeZone),
-          deps: 'status',
+          deps: ['status', 'reason'],
         }}
         render={renderField(StartFields, { timeZone })}
       />

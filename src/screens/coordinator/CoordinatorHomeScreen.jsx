@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Fab, Screen } from '../../components/common';
+import { Button, EmptyState, Fab, Screen } from '../../components/common';
 import QueryList from '../../components/query/QueryList';
 import SettingsButton from '../../components/settings/SettingsButton';
 import StudyCard from '../../components/studies/StudyCard';
@@ -52,7 +52,13 @@ const CoordinatorHomeScreen = ({ navigation }) => {
             actionLabel={t('coordinator.study.new')}
             actionDisabled={isOffline}
             onAction={openStudyEditor}
-          />
+          >
+            <Button
+              variant="text"
+              label={t('coordinator.home.acceptInvitation')}
+              onPress={() => navigation.navigate('RedeemInvitation')}
+            />
+          </EmptyState>
         }
       />
     </Screen>
