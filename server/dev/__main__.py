@@ -9,6 +9,7 @@ from sqlalchemy import make_url, update
 
 from dev import databases
 from dev.fakes import create_fake_gateways
+from dev.seed import seed_if_empty
 from dev.settings import load_dev_settings
 from trialside import jobs
 from trialside.clock import get_utc_now
@@ -31,6 +32,8 @@ def prepare(seed: bool = False) -> None:
             "start PostgreSQL or correct DATABASE_URL."
         ) from error
     databases.migrate_database(settings.database_url)
+    if seed:
+        asyncio.run(seed_if_empty(settings))
 
 
 @cli.command()

@@ -3,6 +3,14 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
+STUDY = {
+    "name": "HEART-2 study",
+    "sponsorRef": "CV-HEART-2",
+    "contactPhone": "+493023125000",
+    "contactEmail": "heart2@example.org",
+    "emergencyPhone": "+493023125999",
+    "visitRemindersEnabled": True,
+}
 CLINIC = "Riverside Clinic, Room 2"
 IMAGING_CENTRE = "Imaging Centre, Ground floor"
 
@@ -10,6 +18,7 @@ FAST = {"text": "Fast for 8 hours. Water is fine.", "remindOffsetMin": 480}
 BRING_TABLETS = {"text": "Bring your study tablets, and any empty packs.", "remindOffsetMin": 120}
 BRING_LIST = {"text": "Bring a list of the medicines that you take.", "remindOffsetMin": 1440}
 NO_CAFFEINE = {"text": "No coffee, tea or cola for 24 hours.", "remindOffsetMin": 1440}
+WEAR_LOOSE_TOP = {"text": "Wear a loose top.", "remindOffsetMin": 120}
 
 
 class ProtocolVisit(NamedTuple):
@@ -53,3 +62,46 @@ RAVI = DemoParticipant("Ravi Shah", "ravi@example.org", "H2-003", "+493023125003
 
 PASSWORD = "trialside-demo"
 OPEN_CODE = "K7RM4XQ9"
+
+FAQS = [
+    (
+        "General",
+        "Can I leave the study?",
+        "Yes, at any time, and you do not have to give a reason. Your usual care will not change. "
+        "Please call us first, so that we can stop your tablets safely.",
+    ),
+    (
+        "General",
+        "Who can see my diary?",
+        "Only you. It stays on your phone. You can show it to us at a visit if you wish.",
+    ),
+    (
+        "General",
+        "Will my travel be paid for?",
+        "Yes. Keep your tickets or parking receipts and hand them in at reception.",
+    ),
+    (
+        "Visits",
+        "What if I cannot come to a visit?",
+        "Open the visit in your plan and choose Ask to move, or call us. "
+        "Most visits can move by up to three days.",
+    ),
+    (
+        "Visits",
+        "What does fasting mean?",
+        "No food, and no drinks except water, for 8 hours before your visit. "
+        "We will give you breakfast after the blood test.",
+    ),
+    ("Visits", "Can I bring someone with me?", "Of course. A friend or relative is welcome."),
+    (
+        "Study tablets",
+        "What if I miss a dose?",
+        "Do not take a double dose. Note it in your diary and call us for advice.",
+    ),
+    (
+        "Study tablets",
+        "What should I do if I feel unwell?",
+        "In an emergency, call 112. Otherwise call the study team, "
+        "or the out-of-hours number at night and at weekends.",
+    ),
+]
