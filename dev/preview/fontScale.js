@@ -51,10 +51,14 @@ const measureText = element => {
 };
 
 const scaleNewText = () => {
+  const elements = document.querySelectorAll(
+    `:is(${TEXT_SELECTOR}):not([data-scaled])`,
+  );
+  if (elements.length === 0) {
+    return;
+  }
   styleElement.disabled = true;
-  const measurements = [
-    ...document.querySelectorAll(`:is(${TEXT_SELECTOR}):not([data-scaled])`),
-  ].map(measureText);
+  const measurements = [...elements].map(measureText);
   measurements.forEach(({ element, fontSize, lineHeight }) => {
     element.style.setProperty('--scaled-font-size', fontSize);
     element.style.setProperty('--scaled-line-height', lineHeight);
@@ -63,7 +67,15 @@ const scaleNewText = () => {
   styleElement.disabled = false;
 };
 
-const observer = new MutationObserver(scaleNewText);
+const observer = new MutationObserver(records => {
+  // A changed style can change the size that was scaled, so it is measured again.
+  records
+    .filter(({ type }) => type === 'attributes')
+    .forEach(({ target }) => target.removeAttribute('data-scaled'));
+  scaleNewText();
+  // Discards the style changes of scaleNewText itself.
+  observer.takeRecords();
+});
 
 const reportFontScale = () => {
   Dimensions.get('window').fontScale = fontScale;
@@ -80,6 +92,10 @@ export const setFontScale = nextFontScale => {
     .forEach(element => element.removeAttribute('data-scaled'));
   if (fontScale !== 1) {
     scaleNewText();
-    observer.observe(document.body, { childList: true, subtree: true });
+    observer.observe(document.body, {
+      attributeFilter: ['class', 'style'],
+      childList: true,
+      subtree: true,
+    });
   }
 };
