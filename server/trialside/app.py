@@ -14,6 +14,8 @@ from trialside.body_limit import BodyLimitMiddleware
 from trialside.clock import Clock, get_utc_now
 from trialside.context import AppContext
 from trialside.database import Database
+from trialside.documents.router import router as documents_router
+from trialside.documents.upload_router import router as document_uploads_router
 from trialside.enrolments.router import router as enrolments_router
 from trialside.error_handlers import ErrorResponse, register_error_handlers
 from trialside.events.hub import EventHub
@@ -45,6 +47,8 @@ ROUTERS = [
     schedules_router,
     action_items_router,
     audit_router,
+    documents_router,
+    document_uploads_router,
     faqs_router,
     events_router,
 ]

@@ -36,7 +36,8 @@ async def open_read_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield db_session
 
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+read_credentials = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(read_credentials)]
 
 
 def get_session_id(context: AppContext, credentials: HTTPAuthorizationCredentials | None) -> UUID:

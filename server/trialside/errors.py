@@ -46,6 +46,11 @@ class CodeExpiredError(DomainError):
     code = "code_expired"
 
 
+class TooLargeError(DomainError):
+    status_code = 413
+    code = "too_large"
+
+
 class InvalidFieldsError(DomainError):
     status_code = 422
     code = "validation_error"

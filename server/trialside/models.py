@@ -3,6 +3,7 @@
 import trialside.account_security.models
 import trialside.accounts.models
 import trialside.audit.models
+import trialside.documents.models
 import trialside.enrolments.models
 import trialside.faqs.models
 import trialside.notifications.models

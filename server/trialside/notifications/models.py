@@ -17,6 +17,7 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "enrolment_id", "sequence"),
         Index("ix_notifications_unread", "enrolment_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "document_id", postgresql_where=text("document_id IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -27,7 +28,7 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id"))
-    document_id: Mapped[UUID | None]
+    document_id: Mapped[UUID | None] = mapped_column(ForeignKey("documents.id"))
     # A serialized NotificationDetails.
     details: Mapped[dict[str, Any]]
     created_at: Mapped[datetime]

@@ -12,7 +12,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.enrolments.models import Enrolment
-from trialside.events.service import publish_invalidation
 from trialside.notifications.models import Notification, NotificationKind
 from trialside.notifications.schemas import NotificationDetails, NotificationEvent, Recipient
 from trialside.notifications.texts import render_text
@@ -112,20 +111,20 @@ async def notify_about_document(
     db_session: AsyncSession,
     *,
     study: Study,
-    participant_id: UUID | None,
+    enrolment_id: UUID | None,
     document_id: UUID,
     document_title: str,
     is_new: bool,
     now: datetime,
 ) -> None:
-    """Notify participant_id, or every active participant of study if it is None."""
+    """Notify enrolment_id, or every active participant of study if it is None."""
     statement = (
         select(*RECIPIENT_COLUMNS)
         .join_from(Enrolment, User)
         .where(Enrolment.study_id == study.id, Enrolment.status == "active")
     )
-    if participant_id is not None:
-        statement = statement.where(Enrolment.participant_id == participant_id)
+    if enrolment_id is not None:
+        statement = statement.where(Enrolment.id == enrolment_id)
     recipients = [Recipient.model_validate(row) for row in await db_session.execute(statement)]
     details = NotificationDetails(
         event="document_added" if is_new else "document_updated",
@@ -135,5 +134,3 @@ async def notify_about_document(
     )
     notifications = [NewNotification(item, details, document_id=document_id) for item in recipients]
     await send_notifications(db_session, notifications, now=now)
-    participant_ids = [recipient.participant_id for recipient in recipients]
-    await publish_invalidation(db_session, ["notifications"], user_ids=participant_ids)

@@ -21,6 +21,6 @@ class VisitTemplate(Base):
     start_time: Mapped[str]
     duration_min: Mapped[int]
     location: Mapped[str]
-    directions_doc_id: Mapped[UUID | None]
+    directions_doc_id: Mapped[UUID | None] = mapped_column(ForeignKey("documents.id"))
     # Serialized InstructionContent objects, copied into each booked visit.
     instructions: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)

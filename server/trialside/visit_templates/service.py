@@ -10,6 +10,7 @@ from trialside.accounts.sessions import Caller
 from trialside.audit.models import AuditAction
 from trialside.audit.service import find_changes, record_audit_event
 from trialside.database import insert_if_absent
+from trialside.documents.directions import check_directions_document
 from trialside.errors import ConflictError, IdConflictError, NotFoundError
 from trialside.events.service import publish_invalidation
 from trialside.schemas import ApiModel
@@ -85,6 +86,7 @@ async def create_template(
     study = await get_managed_study(
         db_session, study_id=request.study_id, coordinator_id=coordinator.id, lock=True
     )
+    await check_directions_document(db_session, request.directions_doc_id, study_id=study.id)
     values = get_column_values(request)
     is_created = await insert_if_absent(
         db_session, VisitTemplate, id=request.id, study_id=study.id, **values
@@ -118,6 +120,9 @@ async def update_template(
     old_values, new_values = find_changes(template, get_column_values(request, exclude_unset=True))
     if not new_values:
         return template
+    await check_directions_document(
+        db_session, new_values.get("directions_doc_id"), study_id=template.study_id
+    )
     for name, value in new_values.items():
         setattr(template, name, value)
     change = {"old_values": old_values, "new_values": new_values}

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
+from trialside.documents.directions import check_directions_document
 from trialside.enrolments.models import Enrolment
 from trialside.errors import ConflictError, IdConflictError, NotFoundError
 from trialside.notifications.service import NewNotification, send_notifications
@@ -119,6 +120,12 @@ async def book_visits(
     visits, notifications = [], []
     for booking in bookings:
         visit = booking.visit
+        await check_directions_document(
+            db_session,
+            visit.directions_doc_id,
+            study_id=visit.study_id,
+            enrolment_id=visit.enrolment_id,
+        )
         if not await writes.insert_visit(db_session, visit):
             visits.append(await get_existing_visit(db_session, visit))
             continue

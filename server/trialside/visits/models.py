@@ -38,7 +38,7 @@ class Visit(Base):
     duration_min: Mapped[int]
     location: Mapped[str]
     status: Mapped[VisitStatus]
-    directions_doc_id: Mapped[UUID | None]
+    directions_doc_id: Mapped[UUID | None] = mapped_column(ForeignKey("documents.id"))
     template_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("visit_templates.id", ondelete="SET NULL")
     )

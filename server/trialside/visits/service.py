@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.sessions import Caller
 from trialside.audit.service import find_changes
+from trialside.documents.directions import check_directions_document
 from trialside.notifications.schemas import NotificationDetails
 from trialside.notifications.service import (
     NewNotification,
@@ -69,6 +70,13 @@ async def update_visit(
 ) -> VisitRecord:
     visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
     values = resolve_values(visit, request, now)
+    if request.directions_doc_id != visit.directions_doc_id:
+        await check_directions_document(
+            db_session,
+            request.directions_doc_id,
+            study_id=visit.study_id,
+            enrolment_id=visit.enrolment_id,
+        )
     return await apply_values(
         db_session, visit, values, actor=coordinator, reason=request.reason, now=now
     )
