@@ -126,14 +126,13 @@ export const createNotifications = ({ storage }) => {
     /** A force stop cancels the alarms while notifee still lists the triggers. */
     disarmTriggers: () =>
       update(state => state.triggers.forEach(item => (item.isArmed = false))),
-    /** With isAppRunning false, the press is delivered to the next launch. */
-    press: ({ id, data }, { isAppRunning = true } = {}) => {
-      const listener = isAppRunning ? pressListener : null;
+    /** Before the app has subscribed, the press is kept for it, as on a cold start. */
+    press: ({ id, data }) => {
       update(state => {
         state.displayed = withoutId(state.displayed, id);
-        state.pendingPress = listener ? null : data;
+        state.pendingPress = pressListener ? null : data;
       });
-      listener?.(data);
+      pressListener?.(data);
     },
   };
 };
