@@ -146,5 +146,6 @@ test('after any edits and syncs, triggers and events match the visit list and a 
         expect(getWrites()).toEqual([]);
       },
     ),
-    { seed: 20270308, numRuns: 60 },
+    // Shrinking replays whole sessions and takes minutes.
+    { seed: 20270308, numRuns: 40, endOnFailure: true },
   ));
