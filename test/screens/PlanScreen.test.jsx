@@ -85,7 +85,7 @@ test('highlights an instruction whose reminder time has passed', async () => {
   });
   await renderApp({ api, user });
 
-  expect(await screen.findByText('Applies now')).toBeOnTheScreen();
+  expect(await screen.findByText('Read this now')).toBeOnTheScreen();
   expect(screen.getByText('Fast')).toBeOnTheScreen();
 });
 

@@ -154,7 +154,7 @@ test('a visit with long text, a due instruction and another time zone', async ({
     user: participant,
     timeZone: 'Pacific/Auckland',
   });
-  await captureWhenVisible(page, 'Applies now', 'plan/long-content');
+  await captureWhenVisible(page, 'Read this now', 'plan/long-content');
   await pressButton(page, /Week 26/);
   await captureWhenVisible(page, 'How to prepare', 'visit/long-content');
 

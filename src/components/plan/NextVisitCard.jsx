@@ -13,17 +13,19 @@ import {
   Stack,
   StatusChip,
   Text,
+  useHasLargeText,
 } from '../common';
 import VisitStatusChip from '../visits/VisitStatusChip';
 
 const InstructionPanel = ({ visit, now }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const dueInstructions = getDueInstructions(visit, now);
   const isDue = dueInstructions.length > 0;
   const shownInstructions = isDue ? dueInstructions : [visit.instructions[0]];
   return (
     <HeroPanel style={styles.panel}>
-      <Icon name="alarm-outline" color="onGradient" />
+      {!hasLargeText && <Icon name="alarm-outline" color="onGradient" />}
       <View style={styles.panelText}>
         {isDue && <StatusChip tone="warning" label={t('plan.dueNow')} />}
         {shownInstructions.map(({ id, text }) => (
@@ -35,7 +37,7 @@ const InstructionPanel = ({ visit, now }) => {
           {t('visits.instructionCount', { count: visit.instructions.length })}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="onGradient" />
+      {!hasLargeText && <Icon name="chevron-forward" color="onGradient" />}
     </HeroPanel>
   );
 };

@@ -39,9 +39,8 @@ const VisitCard = ({ visit, now, onPress }) => {
         )}
         <View style={styles.text}>
           <Text variant="rowTitle">{visit.title}</Text>
-          <Text variant="secondary">
-            {[startText, visit.location].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="secondary">{startText}</Text>
+          <Text variant="secondary">{visit.location}</Text>
           {hasSeveralStudies && (
             <Text variant="secondary">{visit.studyName}</Text>
           )}

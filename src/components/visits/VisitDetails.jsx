@@ -12,6 +12,7 @@ import {
   SectionHeader,
   Stack,
   Text,
+  useIsCompact,
 } from '../common';
 import InstructionChecklist from './InstructionChecklist';
 import ReminderLine from './ReminderLine';
@@ -66,6 +67,7 @@ const PastInstructions = ({ instructions }) => {
 const VisitDetails = ({ visit, now }) => {
   const { t } = useTranslation();
   const hasSeveralStudies = useHasSeveralStudies();
+  const isCompact = useIsCompact();
   useMarkVisitSeen(visit);
   const isCancelled = visit.status === 'cancelled';
   const isUpcoming = isVisitUpcoming(visit, now);
@@ -74,7 +76,7 @@ const VisitDetails = ({ visit, now }) => {
     <>
       <Stack gap="sm">
         <VisitStatusChip visit={visit} now={now} />
-        <Text variant="title" role="heading">
+        <Text variant={isCompact ? 'headline' : 'title'} role="heading">
           {visit.title}
         </Text>
         {hasSeveralStudies && (
