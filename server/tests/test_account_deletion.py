@@ -1,7 +1,7 @@
 from sqlalchemy import text
 
 from tests.support.accounts import PASSWORD
-from tests.support.factories import get_error, list_items, read_json
+from tests.support.factories import get_error, list_items, read_json, update_visit
 from tests.support.mail import add_colleague
 from trialside.models import metadata
 
@@ -38,6 +38,16 @@ def test_visits_stay_cancelled_under_the_participant_number(coordinator, study, 
     [kept] = list_items(coordinator, "/visits", studyId=study["id"])
     assert (kept["id"], kept["status"]) == (visit["id"], "cancelled")
     assert (kept["participantNumber"], kept["participantName"]) == ("H2-021", None)
+
+
+def test_edit_of_a_kept_visit_reaches_the_teams_sockets(coordinator, participant, visit):
+    delete_account(participant)
+    kept = read_json(coordinator.get(f"/visits/{visit['id']}"))
+
+    with coordinator.open_socket() as socket:
+        update_visit(coordinator, kept, title="Corrected title")
+
+        assert "visits" in socket.receive_json()["resources"]
 
 
 def test_trail_keeps_its_rows_and_records_the_withdrawal(database, participant):

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../src/utils/timeZones';
-import { listActiveEnrolments, listManagedStudies } from '../access';
+import { listManagedStudies } from '../access';
 import {
   createConflictError,
   createValidationError,
@@ -14,6 +14,7 @@ import {
   normalizeCode,
 } from '../rows';
 import { revokeSessions } from '../sessions';
+import { publishInvalidation } from '../sockets';
 import { parseBody, parseEmail, parsePassword } from '../validation';
 import { findUserByEmail, startSession } from './accounts';
 import { withdrawEnrolment } from './enrolments';
@@ -25,6 +26,12 @@ const verifyPassword = (user, password) => {
   if (user.password !== password) {
     throw new HttpError(403, 'wrong_password');
   }
+};
+
+const revokeOtherSessions = (store, { user, session }) => {
+  user.pushToken = null;
+  revokeSessions(store, user.id, session);
+  publishInvalidation(store, [user.id], ['me']);
 };
 
 const requestPasswordReset = (store, { body }) => {
@@ -48,8 +55,8 @@ const confirmPasswordReset = (store, { body }) => {
   if (user?.reset?.code !== code || isInPast(user.reset.expiresAt)) {
     throw createValidationError({ code: 'invalid_code' });
   }
-  Object.assign(user, { password, reset: null, pushToken: null });
-  revokeSessions(store, user.id);
+  Object.assign(user, { password, reset: null });
+  revokeOtherSessions(store, { user });
   return startSession(store, user);
 };
 
@@ -57,7 +64,7 @@ const changePassword = (store, { user, session, body }) => {
   const { newPassword } = parseBody(body, { newPassword: parsePassword });
   verifyPassword(user, body.currentPassword);
   user.password = newPassword;
-  revokeSessions(store, user.id, session);
+  revokeOtherSessions(store, { user, session });
 };
 
 const deleteAccount = (store, { user, body }) => {
@@ -67,10 +74,12 @@ const deleteAccount = (store, { user, body }) => {
     throw createConflictError('last_coordinator');
   }
   studies.forEach(study => removeMember(store, user, study, user.id));
-  listActiveEnrolments(store, user).forEach(enrolment => {
-    enrolment.phone = null;
+  const isOwn = row => row.participantId === user.id;
+  store.enrolments.filter(isOwn).forEach(enrolment => {
     withdrawEnrolment(store, user, enrolment, 'Account deleted');
+    Object.assign(enrolment, { participantId: null, phone: null });
   });
+  store.visits.filter(isOwn).forEach(visit => (visit.participantId = null));
   revokeSessions(store, user.id);
   deleteRow(store.users, user);
 };
@@ -92,8 +101,7 @@ export const routes = [
   {
     method: 'POST',
     path: '/me/sessions/revoke-others',
-    handle: (store, { user, session }) =>
-      revokeSessions(store, user.id, session),
+    handle: revokeOtherSessions,
   },
   {
     method: 'POST',

@@ -43,7 +43,10 @@ const addAuditEvent = (store, fields = {}) =>
 /** A participant appears under their number only. */
 export const recordAuditEvent = (store, actor, event) =>
   addAuditEvent(store, {
-    actorName: actor.role === 'coordinator' ? actor.displayName : null,
+    actorName:
+      actor.role === 'coordinator'
+        ? actor.displayName
+        : findById(store.enrolments, event.enrolmentId).participantNumber,
     actorRole: actor.role,
     ...event,
   });

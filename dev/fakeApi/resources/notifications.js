@@ -77,6 +77,7 @@ export const redactNotifications = (store, visit) => {
     .filter(row => row.visitId === visit.id)
     .forEach(row => {
       row.visitId = null;
+      row.readAt ??= getTimestamp();
       row.details = { ...EMPTY_DETAILS, event: 'redacted' };
     });
   addNotification(store, {
