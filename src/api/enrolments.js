@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['Enrolment']} Enrolment */
+/** @typedef {import('./schema').components['schemas']['EnrolmentRead']} Enrolment */
 
 /** @returns {Promise<{items: Enrolment[], nextCursor: ?string}>} */
 export const fetchEnrolments = async (http, params) =>

@@ -1,10 +1,10 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Study'][]>} */
+/** @returns {Promise<Schemas['StudyRead'][]>} */
 export const fetchStudies = async http =>
   (await http.get('/studies')).data.items;
 
-/** @returns {Promise<Schemas['Study']>} */
+/** @returns {Promise<Schemas['StudyRead']>} */
 export const fetchStudy = async (http, studyId) =>
   (await http.get(`/studies/${studyId}`)).data;
 
@@ -12,10 +12,10 @@ export const fetchStudy = async (http, studyId) =>
 export const fetchStudySummary = async (http, studyId) =>
   (await http.get(`/studies/${studyId}/summary`)).data;
 
-/** @returns {Promise<Schemas['Study']>} */
+/** @returns {Promise<Schemas['StudyRead']>} */
 export const createStudy = async (http, study) =>
   (await http.post('/studies', study)).data;
 
-/** @returns {Promise<Schemas['Study']>} */
+/** @returns {Promise<Schemas['StudyRead']>} */
 export const updateStudy = async (http, { id, ...changes }) =>
   (await http.patch(`/studies/${id}`, changes)).data;

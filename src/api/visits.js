@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['Visit']} Visit */
+/** @typedef {import('./schema').components['schemas']['VisitRead']} Visit */
 
 /** @returns {Promise<{items: Visit[], nextCursor: ?string}>} */
 export const fetchVisits = async (http, params) =>

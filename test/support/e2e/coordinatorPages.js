@@ -1,11 +1,7 @@
 /** Drives the coordinator's screens. Dates and times are the study's wall clock. */
 const { expect } = require('@playwright/test');
 
-const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-
-const getTextbox = (scope, name) =>
-  scope.getByRole('textbox', { name, exact: true });
+const { getButton, getField } = require('./account');
 
 const openStudy = async (page, name = 'Harbor Heart Study') => {
   await page.getByRole('button', { name }).click();
@@ -14,7 +10,7 @@ const openStudy = async (page, name = 'Harbor Heart Study') => {
 
 const openVisit = async (page, title) => {
   await page.getByRole('button', { name: `· ${title},` }).click();
-  await expect(getTextbox(page, 'Title')).toBeVisible();
+  await expect(getField(page, 'Title')).toBeVisible();
 };
 
 const chooseMenuAction = async (page, name) => {
@@ -44,16 +40,16 @@ const chooseParticipant = async (page, name) => {
 
 const addInstruction = async (page, { text, remindOffsetMin }) => {
   await getButton(page, 'Add').click();
-  await getTextbox(page, 'What should they do?').fill(text);
-  await getTextbox(page, 'Days').fill('');
-  await getTextbox(page, 'Minutes').fill(String(remindOffsetMin));
+  await getField(page, 'What should they do?').fill(text);
+  await getField(page, 'Days').fill('');
+  await getField(page, 'Minutes').fill(String(remindOffsetMin));
   await getButton(page, 'Done').click();
 };
 
 const pressSave = page => page.getByRole('button', { name: /^Save/ }).click();
 
 const waitForEditorToClose = page =>
-  expect(getTextbox(page, 'Title')).toBeHidden();
+  expect(getField(page, 'Title')).toBeHidden();
 
 const saveVisit = async page => {
   await pressSave(page);
@@ -72,9 +68,9 @@ const fillNewVisit = async (
   },
 ) => {
   await chooseParticipant(page, participantName);
-  await getTextbox(page, 'Title').fill(title);
+  await getField(page, 'Title').fill(title);
   await enterStart(page, { date, time });
-  await getTextbox(page, 'Location').fill(location);
+  await getField(page, 'Location').fill(location);
   for (const instruction of instructions) {
     await addInstruction(page, instruction);
   }
@@ -90,7 +86,7 @@ const moveVisit = async (page, title, { date, time, reason }) => {
   await openVisit(page, title);
   await enterStart(page, { date, time });
   if (reason) {
-    await getTextbox(page, 'Reason for this date').fill(reason);
+    await getField(page, 'Reason for this date').fill(reason);
   }
   await saveVisit(page);
 };
@@ -110,8 +106,8 @@ const addParticipant = async (
 ) => {
   await page.getByRole('tab', { name: 'Participants' }).click();
   await getButton(page, 'Add participant').click();
-  await getTextbox(page, 'Study number').fill(participantNumber);
-  await getTextbox(page, 'Mobile number (optional)').fill(phone);
+  await getField(page, 'Study number').fill(participantNumber);
+  await getField(page, 'Mobile number (optional)').fill(phone);
   if (sendSms) {
     await page.getByRole('switch', { name: 'Text the code' }).click();
   }
@@ -130,8 +126,6 @@ module.exports = {
   chooseMenuAction,
   enterStart,
   fillNewVisit,
-  getButton,
-  getTextbox,
   moveVisit,
   openStudy,
   openVisit,
