@@ -10,7 +10,7 @@ from dev.fakes import create_fake_gateways
 from tests.support import factories
 from tests.support.accounts import create_account
 from tests.support.clock import FakeClock
-from trialside.app import create_app
+from trialside.app import create_api, create_context
 from trialside.database import parse_database_url
 from trialside.models import metadata
 from trialside.settings import Settings
@@ -70,10 +70,17 @@ def gateways(tmp_path):
     return create_fake_gateways(tmp_path / "records")
 
 
+@pytest.fixture(scope="session")
+def api():
+    """The routes, built once. All state is in the context, which each test replaces."""
+    return create_api()
+
+
 @pytest.fixture
-def client(database, settings, gateways, clock):
+def client(api, database, settings, gateways, clock):
     """An anonymous HTTP client."""
-    with TestClient(create_app(settings, gateways, clock)) as client:
+    api.state.context = create_context(settings, gateways, clock)
+    with TestClient(api) as client:
         yield client
 
 

@@ -87,8 +87,12 @@ def create_api() -> FastAPI:
     return app
 
 
+def create_context(settings: Settings, gateways: Gateways, clock: Clock) -> AppContext:
+    database = Database(settings.database_url, pool_size=settings.database_pool_size)
+    return AppContext(settings, gateways, clock, database, EventHub())
+
+
 def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_now) -> FastAPI:
     app = create_api()
-    database = Database(settings.database_url, pool_size=settings.database_pool_size)
-    app.state.context = AppContext(settings, gateways, clock, database, EventHub())
+    app.state.context = create_context(settings, gateways, clock)
     return app
