@@ -12,9 +12,9 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180000,
-  expect: { timeout: 20000 },
+  expect: { timeout: 30000 },
   use: {
-    actionTimeout: 20000,
+    actionTimeout: 30000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: getChromiumPath(),

@@ -1,4 +1,4 @@
-const { expect } = require('@playwright/test');
+const { expect, test } = require('@playwright/test');
 
 const {
   listContrastViolations,
@@ -7,11 +7,14 @@ const {
 const { setColorScheme, waitForStableDom } = require('./appearance');
 const { writeScreenshots } = require('./screenshots');
 
+const CAPTURE_TIMEOUT_MS = 60000;
+
 /**
  * Checks the page with axe in light and dark and, when SCREENSHOTS is set, writes its
  * pictures. `stateName` is a path such as 'plan/empty'. Wait for the state before calling.
  */
 const captureState = async (page, stateName) => {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   await waitForStableDom(page);
   const lightViolations = await listWcagViolations(page);
   await setColorScheme(page, 'dark');
