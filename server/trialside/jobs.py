@@ -2,6 +2,8 @@
 
 import time
 
+# The ORM resolves foreign keys by table name, so the worker needs every model.
+import trialside.models  # noqa: F401
 from trialside.account_security.reset import delete_expired_reset_codes
 from trialside.clock import Clock, get_utc_now
 from trialside.database import open_standalone_session
