@@ -12,6 +12,7 @@ const readManifest = directory =>
 const readParagraphs = filePath =>
   fs
     .readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

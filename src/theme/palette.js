@@ -25,6 +25,7 @@ export const schemePalettes = {
     colors: {
       background: '#F7F8FC',
       surface: '#FFFFFF',
+      raisedSurface: '#FFFFFF',
       divider: '#E6E8F0',
       outline: '#7B8494',
       text: '#111827',
@@ -45,6 +46,7 @@ export const schemePalettes = {
     colors: {
       background: '#0E1318',
       surface: '#171D24',
+      raisedSurface: '#414C5B',
       divider: '#262E38',
       outline: '#76808F',
       text: '#F2F4F7',

@@ -50,6 +50,7 @@ const listTextPairs = ({ colors, tones, gradient }) => {
     ...gradient.map(stop => [`onGradient on ${stop}`, colors.onGradient, stop]),
     ['the hero chip', onHero.foreground, onHero.background],
     ['onPrimary on primary', colors.onPrimary, colors.primary],
+    ['text on raisedSurface', colors.text, colors.raisedSurface],
     ['the badge', colors.onGradient, colors.badge],
   ];
 };

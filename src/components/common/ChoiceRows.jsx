@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../theme';
 import Icon from './Icon';
 import ListRow from './ListRow';
+import { useHasLargeText } from './useTextScale';
 
 /** The whole row is the control, so its indicator is only a drawing. */
 const ChoiceRow = ({ role, isChecked, ...rowProps }) => (
@@ -39,15 +40,19 @@ const CheckIndicator = ({ name, isChecked }) => (
   <Icon name={name} size={26} color={isChecked ? 'primary' : 'outline'} />
 );
 
-export const SwitchRow = ({ value, onValueChange, ...rowProps }) => (
-  <ChoiceRow
-    {...rowProps}
-    role="switch"
-    isChecked={value}
-    onPress={() => onValueChange(!value)}
-    control={<SwitchIndicator isOn={value} />}
-  />
-);
+export const SwitchRow = ({ value, onValueChange, ...rowProps }) => {
+  // Beside large text, the switch would leave too little width for a word.
+  const slotName = useHasLargeText() ? 'trailing' : 'control';
+  return (
+    <ChoiceRow
+      {...rowProps}
+      role="switch"
+      isChecked={value}
+      onPress={() => onValueChange(!value)}
+      {...{ [slotName]: <SwitchIndicator isOn={value} /> }}
+    />
+  );
+};
 
 export const CheckboxRow = ({ value, onValueChange, ...rowProps }) => (
   <ChoiceRow

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     right: -60,
     width: 190,
     height: 190,
+    opacity: 0.75,
     borderRadius: radii.full,
   },
   panel: { padding: spacing.md, borderRadius: radii.field },

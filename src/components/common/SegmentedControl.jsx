@@ -9,7 +9,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
   const { colors, tones } = useTheme();
   const isRow = !useHasLargeText();
   const selectedStyle = {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   };
   return (

@@ -6,6 +6,7 @@ import { fontFamilies, radii, sizes, spacing, useTheme } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useIsCompact } from './useTextScale';
 
 const MAX_BADGE_COUNT = 99;
 const MAX_LABEL_SCALE = 1.15;
@@ -13,6 +14,7 @@ const MAX_LABEL_SCALE = 1.15;
 const Tab = ({ options, isSelected, onPress }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { title, tabBarIconName, tabBarBadge: count } = options;
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
@@ -26,6 +28,7 @@ const Tab = ({ options, isSelected, onPress }) => {
       <View
         style={[
           styles.indicator,
+          isCompact && styles.compactIndicator,
           isSelected && { backgroundColor: colors.primaryContainer },
         ]}
       >
@@ -45,7 +48,7 @@ const Tab = ({ options, isSelected, onPress }) => {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={isCompact ? 1 : MAX_LABEL_SCALE}
       >
         {title}
       </Text>
@@ -117,10 +120,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
+  compactIndicator: { width: sizes.touchTarget },
   badge: {
     position: 'absolute',
     top: -3,
-    left: 32,
+    left: '56%',
     fontFamily: fontFamilies.bold,
     fontSize: 11,
   },

@@ -12,8 +12,10 @@ import { radii, sizes, spacing, useTheme } from '../../theme';
 import Icon from './Icon';
 import SlideIn from './SlideIn';
 import Text from './Text';
+import { useIsCompact } from './useTextScale';
 
 const TOAST_DURATION_MS = 5000;
+const HEADER_BUTTON_CLEARANCE = spacing.lg + sizes.touchTarget + spacing.xs;
 
 const ToastContext = createContext(null);
 
@@ -24,6 +26,7 @@ export const useToast = () => useContext(ToastContext);
 const Toast = ({ message, tone }) => {
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
+  const sideMargin = useIsCompact() ? spacing.lg : HEADER_BUTTON_CLEARANCE;
   const isError = tone === 'error';
   return (
     <SlideIn
@@ -34,6 +37,8 @@ const Toast = ({ message, tone }) => {
         styles.toast,
         {
           top: insets.top + spacing.sm,
+          left: sideMargin,
+          right: sideMargin,
           backgroundColor: isError ? tones.error.foreground : colors.text,
           boxShadow: `0 8px 20px ${colors.shadow}`,
         },
@@ -78,14 +83,13 @@ const ToastProvider = ({ children }) => {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    minHeight: sizes.control,
+
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     pointerEvents: 'none',
   },
