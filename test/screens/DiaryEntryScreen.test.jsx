@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createEntry } from '../support/diaryEntries';
+import { pressButton } from '../support/forms';
 import {
   fillField,
   openDiaryTab,
   pickValue,
-  pressButton,
   pressControl,
   renderDiary,
 } from '../support/renderDiary';
+import { selectOption } from '../support/selectOption';
 
 const TITLE = 'What did you notice?';
 const BODY = 'Details (optional)';
@@ -53,9 +54,7 @@ test('saves a symptom with its time, offset and severity while offline', async (
 test('a medication has a dose and no severity', async () => {
   await openNewEntry();
 
-  await pressButton('Type, Symptom');
-  fireEvent(screen.getByTestId('picker-wheel'), 'valueChange', 'medication');
-  await pressButton('Done');
+  await selectOption('Type', 'medication');
 
   expect(await screen.findByLabelText('Dose (optional)')).toBeOnTheScreen();
   expect(screen.queryByText('How strong was it?')).toBeNull();

@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDiaryDatabaseName } from '../../src/services/diary/diary';
 import { createEntry } from '../support/diaryEntries';
+import { pressButton } from '../support/forms';
 import {
   fillField,
   launchWithDiary,
   openDiaryTab,
-  pressButton,
   pressControl,
   renderDiary,
 } from '../support/renderDiary';
@@ -59,9 +59,7 @@ test.each([
   await reopen();
 
   expect(await screen.findByText(LOCKED_TITLE)).toBeOnTheScreen();
-  expect(
-    JSON.stringify(screen.toJSON(), ['children', 'props', 'value']),
-  ).not.toContain('Headache');
+  expect(screen.queryByText(/Headache/, { hidden: true })).toBeNull();
   expect(screen.queryByRole('button', { name: actionName })).toBeNull();
 });
 

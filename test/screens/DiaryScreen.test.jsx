@@ -3,11 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDiaryDatabaseName } from '../../src/services/diary/diary';
 import { getSessionStore } from '../../src/services/session';
 import { createEntry } from '../support/diaryEntries';
+import { pressButton } from '../support/forms';
 import {
   fillField,
   launchWithDiary,
   openDiaryTab,
-  pressButton,
   pressControl,
   renderDiary,
 } from '../support/renderDiary';

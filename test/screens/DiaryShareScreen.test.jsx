@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEntry } from '../support/diaryEntries';
+import { pressButton } from '../support/forms';
 import {
   fillField,
   openDiaryTab,
   pickValue,
-  pressButton,
   pressControl,
   renderDiary,
 } from '../support/renderDiary';

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi';
 import { getDiary } from '../../src/services/diary/diary';
 import { readAllEntries, seedDiary } from './diary';
+import { pressButton } from './forms';
 import { renderApp } from './renderApp';
 
 export const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-export const pressButton = name => pressControl('button', name);
+  userEvent.press(await screen.findByRole(role, { name }));
 
 export const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

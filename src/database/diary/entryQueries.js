@@ -40,15 +40,17 @@ export const listEntries = (
     [...(type ? [type] : []), cursor.occurredAt, cursor.entryKey, limit],
   );
 
-/** Orders terms by match count. The count is capped, so its cost is bounded. */
-const sortByFrequency = async (database, terms) => {
+/** Orders terms by their match count in type. The count is capped to bound its cost. */
+const sortByFrequency = async (database, { terms, type }) => {
   const { rows } = await database.execute(
-    `SELECT value AS term FROM json_each(?) ORDER BY (
+    `SELECT queried.value AS term FROM json_each(?) AS queried ORDER BY (
        SELECT count(*) FROM (
-         SELECT 1 FROM entry_terms WHERE term = value LIMIT ${FREQUENCY_SAMPLE_SIZE}
+         SELECT 1 FROM entry_terms
+         WHERE term = queried.value AND entry_terms.type = ?
+         LIMIT ${FREQUENCY_SAMPLE_SIZE}
        )
      )`,
-    [JSON.stringify(terms)],
+    [JSON.stringify(terms), type],
   );
   return rows.map(row => row.term);
 };
@@ -60,20 +62,30 @@ const HAS_TERM = `AND EXISTS (
 )`;
 
 /** Walks the rarest term's index range and probes the index for the others. */
+const findMatchingKeys = async (database, { terms, type, cursor }) => {
+  const [rarestTerm, ...otherTerms] =
+    terms.length > 1 ? await sortByFrequency(database, { terms, type }) : terms;
+  const { rows } = await database.execute(
+    `SELECT entry_key FROM entry_terms AS candidate
+     WHERE term = ? AND type = ? AND ${BEFORE_CURSOR}
+       ${otherTerms.map(() => HAS_TERM).join(' ')}
+     ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`,
+    [rarestTerm, type, cursor.occurredAt, cursor.entryKey, ...otherTerms],
+  );
+  return rows.map(row => row.entry_key);
+};
+
 const searchEntries = async (database, { terms, type, cursor }) => {
-  const types = type ? [type] : ENTRY_TYPES;
-  const sortedTerms =
-    terms.length > 1 ? await sortByFrequency(database, terms) : terms;
-  const [rarestTerm, ...otherTerms] = sortedTerms;
+  const keysOfTypes = await Promise.all(
+    (type ? [type] : ENTRY_TYPES).map(searchedType =>
+      findMatchingKeys(database, { terms, type: searchedType, cursor }),
+    ),
+  );
   return selectEntries(
     database,
-    `WHERE entry_key IN (
-       SELECT entry_key FROM entry_terms AS candidate
-       WHERE term = ? AND type IN (${types.map(() => '?').join()})
-         AND ${BEFORE_CURSOR} ${otherTerms.map(() => HAS_TERM).join(' ')}
-       ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
-     ) ${NEWEST_FIRST}`,
-    [rarestTerm, ...types, cursor.occurredAt, cursor.entryKey, ...otherTerms],
+    `WHERE entry_key IN (SELECT value FROM json_each(?))
+     ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`,
+    [JSON.stringify(keysOfTypes.flat())],
   );
 };
 
