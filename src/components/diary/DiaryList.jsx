@@ -38,6 +38,7 @@ const Filters = ({ filter, onChange }) => {
     <>
       <SearchField
         label={t('diary.list.search')}
+        placeholder={t('diary.list.searchPlaceholder')}
         value={filter.searchText}
         onChangeText={searchText => onChange({ ...filter, searchText })}
       />

@@ -70,8 +70,8 @@ const EntryCard = ({ entry, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1, gap: 2 },
   heading: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -12,7 +12,7 @@ import {
 } from '../../utils/diary/severityChart';
 import { Card, Text } from '../common';
 
-const PLOT_HEIGHT = 76;
+const PLOT_HEIGHT = 88;
 const AXIS_WIDTH = 18;
 
 const Plot = ({ points, range }) => {
