@@ -66,7 +66,9 @@ test('signing out of other devices returns the other phone to Welcome', async ({
   await openSetting(page, 'Sign out of other devices');
   await getButton(page, 'Sign them out').click();
 
-  await expect(getText(otherPage, 'Reminders have stopped')).toBeVisible();
+  await expect(
+    getText(otherPage, 'reminders on this phone have stopped'),
+  ).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 

@@ -98,3 +98,19 @@ test('coordinator with a long name', async ({ factories, openPhone }) => {
     'settings/redeem-invitation',
   );
 });
+
+test('the tab bar and Settings in Spanish', async ({
+  factories,
+  openPhone,
+}) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  const page = await openPhone({ user: participant, locale: 'es-ES' });
+  await page.getByRole('tab').last().click();
+  await expect(page.getByRole('tab').last()).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await captureState(page, 'settings/spanish-tab-bar');
+
+  await capturePage(page, 'Ajustes', 'Ajustes', 'settings/spanish');
+});

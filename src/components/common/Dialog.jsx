@@ -34,9 +34,18 @@ const DialogHeader = ({ title, onDismiss }) => {
 
 /**
  * A bottom sheet. iOS presents one modal at a time, so close a dialog before
- * opening another that is not among its children.
+ * opening another that is not among its children. While `hasUnsavedInput`, a
+ * tap on the backdrop does not dismiss it.
  */
-const Dialog = ({ visible, title, message, onDismiss, actions, children }) => {
+const Dialog = ({
+  visible,
+  title,
+  message,
+  onDismiss,
+  actions,
+  hasUnsavedInput,
+  children,
+}) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   if (!visible) {
@@ -58,7 +67,7 @@ const Dialog = ({ visible, title, message, onDismiss, actions, children }) => {
       >
         <View
           aria-hidden
-          onStartShouldSetResponder={() => true}
+          onStartShouldSetResponder={() => !hasUnsavedInput}
           onResponderRelease={() => onDismiss()}
           style={[styles.backdrop, { minHeight: insets.top + spacing.sm }]}
         />

@@ -5,6 +5,7 @@ import Icon from './Icon';
 import IconText from './IconText';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useHasLargeText } from './useTextScale';
 
 /** The outlined box that every input shares. */
 export const FieldBox = ({
@@ -17,6 +18,7 @@ export const FieldBox = ({
   ...viewProps
 }) => {
   const { colors, tones } = useTheme();
+  const hasLargeText = useHasLargeText();
   const activeColor = hasError ? tones.error.foreground : colors.primary;
   const boxColors = {
     backgroundColor: colors.surface,
@@ -25,7 +27,7 @@ export const FieldBox = ({
   };
   return (
     <View {...viewProps} style={[styles.box, boxColors, style]}>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && !hasLargeText && <Icon name={icon} color={iconColor} />}
       {children}
     </View>
   );

@@ -10,14 +10,18 @@ const Tile = ({ tone, size, borderRadius, ...viewProps }) => (
     style={[
       styles.tile,
       {
-        minWidth: size,
-        minHeight: size,
+        width: size,
+        height: size,
         borderRadius,
         backgroundColor: useTheme().tones[tone].background,
       },
     ]}
   />
 );
+
+/** Returns `size`, enlarged if needed to hold `contentSize` points of scaled text. */
+const useScaledSize = (size, contentSize) =>
+  Math.max(size, contentSize * useWindowDimensions().fontScale);
 
 const getInitials = name => {
   const [first, ...rest] = name.trim().split(/\s+/);
@@ -28,7 +32,12 @@ const getInitials = name => {
 };
 
 export const Avatar = ({ name, tone = 'primary', size = sizes.iconTile }) => (
-  <Tile aria-hidden tone={tone} size={size} borderRadius={radii.field}>
+  <Tile
+    aria-hidden
+    tone={tone}
+    size={useScaledSize(size, 36)}
+    borderRadius={radii.field}
+  >
     <Text variant="bodyStrong" color={tone}>
       {getInitials(name)}
     </Text>
@@ -36,11 +45,7 @@ export const Avatar = ({ name, tone = 'primary', size = sizes.iconTile }) => (
 );
 
 export const NumberBadge = ({ number, tone = 'primary' }) => (
-  <Tile
-    tone={tone}
-    size={Math.max(30, 22 * useWindowDimensions().fontScale)}
-    borderRadius={radii.full}
-  >
+  <Tile tone={tone} size={useScaledSize(30, 24)} borderRadius={radii.full}>
     <Text variant="label" color={tone}>
       {number}
     </Text>

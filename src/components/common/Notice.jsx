@@ -60,6 +60,7 @@ const Notice = ({
           <TextAction
             label={actionLabel}
             color={tone}
+            isUnderlined
             onPress={onAction}
             style={styles.action}
           />

@@ -21,7 +21,9 @@ const OpenReasonDialog = ({
   ...dialogProps
 }) => {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { reason: '' },
+  });
 
   const validateReason = reason => {
     const { length } = reason.trim();
@@ -34,6 +36,7 @@ const OpenReasonDialog = ({
   return (
     <Dialog
       {...dialogProps}
+      hasUnsavedInput={formState.isDirty}
       actions={
         <>
           <Button

@@ -25,7 +25,9 @@ const Eyebrow = ({ icon, children }) =>
   icon ? (
     <IconText icon={icon}>{children}</IconText>
   ) : (
-    <Text variant="secondary">{children}</Text>
+    <Text variant="secondary" numberOfLines={2}>
+      {children}
+    </Text>
   );
 
 const LargeHeader = ({
@@ -68,6 +70,7 @@ const StackHeader = ({ title, actions, hasBackButton = true, onBack }) => {
           <Text
             variant={hasLargeText ? 'label' : 'section'}
             role="heading"
+            numberOfLines={3}
             align={hasLargeText ? 'left' : 'center'}
           >
             {title}

@@ -10,6 +10,7 @@ const TextAction = ({
   label,
   icon,
   color = 'primary',
+  isUnderlined,
   style,
   ...touchableProps
 }) => (
@@ -19,7 +20,11 @@ const TextAction = ({
     style={[styles.action, style]}
   >
     {icon && <Icon name={icon} size={18} color={color} />}
-    <Text variant="label" color={color} style={styles.label}>
+    <Text
+      variant="label"
+      color={color}
+      style={[styles.label, isUnderlined && styles.underlined]}
+    >
       {label}
     </Text>
   </Touchable>
@@ -33,8 +38,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
   },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });
 
 export default TextAction;

@@ -24,6 +24,7 @@ const NameDialog = ({ displayName, onDismiss }) => {
   return (
     <Dialog
       visible
+      hasUnsavedInput={form.isDirty}
       title={t('settings.name.title')}
       onDismiss={onDismiss}
       actions={<FormSubmit form={form} label={t('common.save')} />}
