@@ -12,10 +12,8 @@ import { radii, sizes, spacing, useTheme } from '../../theme';
 import Icon from './Icon';
 import SlideIn from './SlideIn';
 import Text from './Text';
-import { useIsCompact } from './useTextScale';
 
-const TOAST_DURATION_MS = 5000;
-const HEADER_BUTTON_CLEARANCE = spacing.lg + sizes.touchTarget + spacing.xs;
+const TOAST_DURATION_MS = 4000;
 
 const ToastContext = createContext(null);
 
@@ -26,7 +24,6 @@ export const useToast = () => useContext(ToastContext);
 const Toast = ({ message, tone }) => {
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
-  const sideMargin = useIsCompact() ? spacing.lg : HEADER_BUTTON_CLEARANCE;
   const isError = tone === 'error';
   return (
     <SlideIn
@@ -37,8 +34,6 @@ const Toast = ({ message, tone }) => {
         styles.toast,
         {
           top: insets.top + spacing.sm,
-          left: sideMargin,
-          right: sideMargin,
           backgroundColor: isError ? tones.error.foreground : colors.text,
           boxShadow: `0 8px 20px ${colors.shadow}`,
         },
@@ -83,13 +78,14 @@ const ToastProvider = ({ children }) => {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-
-    minHeight: sizes.touchTarget,
+    left: spacing.lg,
+    right: spacing.lg,
+    minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
     pointerEvents: 'none',
   },
