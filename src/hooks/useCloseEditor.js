@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToast, useUnsavedChangesGuard } from '../components/common';
 
-/** Guards unsaved changes. Returns a function that shows a toast and goes back without asking. */
+/** Asks before leaving while isDirty, and returns a function that leaves with a toast instead. */
 export const useCloseEditor = isDirty => {
   const navigation = useNavigation();
   const showToast = useToast();
   const allowLeave = useUnsavedChangesGuard(isDirty);
-
-  return toastMessage => {
-    showToast(toastMessage);
+  return message => {
+    showToast(message);
     allowLeave();
     navigation.goBack();
   };

@@ -10,6 +10,7 @@ import {
 } from '../api/faqs';
 import { useAccount } from '../contexts/AccountContext';
 import { useAccountMutation } from './useAccountMutation';
+import { useSaveRow } from './useSaveRow';
 
 const useFaqMutation = (mutationFn, options) =>
   useAccountMutation({ mutationFn, invalidates: ['faqs'], ...options });
@@ -31,9 +32,13 @@ export const useStudyFaqs = studyId => {
   });
 };
 
-export const useCreateFaq = () => useFaqMutation(createFaq);
-
-export const useUpdateFaq = () => useFaqMutation(updateFaq);
+export const useSaveFaq = existingFaq =>
+  useSaveRow({
+    existingRow: existingFaq,
+    createRow: createFaq,
+    updateRow: updateFaq,
+    invalidates: ['faqs'],
+  });
 
 export const useDeleteFaq = () => useFaqMutation(deleteFaq);
 

@@ -12,7 +12,8 @@ export const splitDuration = (totalMin, units) => {
   );
 };
 
-const parseCount = text => {
+/** Returns the whole number in text: 0 if it is blank, NaN if it is anything else. */
+export const parseCount = text => {
   const digits = text.normalize('NFKC').trim();
   return /^\d*$/.test(digits) ? Number(digits) : NaN;
 };

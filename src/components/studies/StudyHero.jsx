@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActionItems } from '../../hooks/useActionItems';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStudySummary } from '../../hooks/useStudies';
 import { spacing } from '../../theme';
@@ -23,6 +24,7 @@ const HeroCount = ({ count, label }) => (
 const StudyHero = ({ study, today }) => {
   const { t } = useTranslation();
   const { formatDate, formatZoneName } = useFormatters();
+  const { data: actionItems } = useActionItems(study.id);
   const { data: summary } = useStudySummary(study.id, today);
 
   return (
@@ -47,6 +49,10 @@ const StudyHero = ({ study, today }) => {
         <HeroCount
           count={summary?.invitedCount}
           label={t('coordinator.participants.filter.invited')}
+        />
+        <HeroCount
+          count={actionItems?.totalCount}
+          label={t('protocol.actions.count')}
         />
       </HeroPanel>
     </HeroCard>

@@ -1,28 +1,12 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
-import {
-  Button,
-  FilterPills,
-  FormTextField,
-  HeaderButton,
-  Notice,
-  OfflineBanner,
-  Screen,
-  useConfirm,
-  useToast,
-  useUnsavedChangesGuard,
-} from '../../components/common';
-import {
-  useCreateFaq,
-  useDeleteFaq,
-  useStudyFaqs,
-  useUpdateFaq,
-} from '../../hooks/useFaqs';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorMessage, setFormErrors } from '../../utils/errorMessages';
+import { FilterPills, FormTextField, Screen } from '../../components/common';
+import DeleteButton from '../../components/forms/DeleteButton';
+import SaveFooter from '../../components/forms/SaveFooter';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
+import { useDeleteFaq, useSaveFaq, useStudyFaqs } from '../../hooks/useFaqs';
+import { setFormErrors } from '../../utils/errorMessages';
 import { createTextRules } from '../../utils/textRules';
 
 const FIELD_NAMES = ['question', 'answer', 'category'];
@@ -74,46 +58,11 @@ const FaqFields = ({ form, studyId }) => {
   );
 };
 
-const DeleteFaqButton = ({ faq, onDeleted }) => {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const deleteFaq = useDeleteFaq();
-
-  const handlePress = async () => {
-    const isConfirmed = await confirm({
-      title: t('faqs.admin.deleteTitle'),
-      message: t('faqs.admin.deleteMessage', { question: faq.question }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteFaq.mutate(faq.id, {
-        onSuccess: onDeleted,
-        onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
-      });
-    }
-  };
-
-  return (
-    <HeaderButton
-      icon="trash-outline"
-      label={t('faqs.admin.delete')}
-      disabled={isOffline}
-      onPress={handlePress}
-    />
-  );
-};
-
-const FaqEditorScreen = ({ navigation, route }) => {
+const FaqEditorScreen = ({ route }) => {
   const { t } = useTranslation();
   const { studyId, faq } = route.params;
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const createFaq = useCreateFaq();
-  const updateFaq = useUpdateFaq();
-  const [id] = useState(() => faq?.id ?? createUuid());
+  const saveFaq = useSaveFaq(faq);
+  const deleteFaq = useDeleteFaq();
   const form = useForm({
     defaultValues: {
       question: faq?.question ?? '',
@@ -121,24 +70,18 @@ const FaqEditorScreen = ({ navigation, route }) => {
       category: faq?.category ?? t('faqs.general'),
     },
   });
-  const { errors, isDirty } = form.formState;
-  const allowLeave = useUnsavedChangesGuard(isDirty);
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
-  const closeEditor = message => {
-    showToast(message);
-    allowLeave();
-    navigation.goBack();
-  };
+  const handleSave = form.handleSubmit(values =>
+    saveFaq.mutateAsync({ studyId, ...values }).then(
+      () => closeEditor(t('faqs.admin.saved')),
+      error => setFormErrors(form.setError, error, FIELD_NAMES),
+    ),
+  );
 
-  const saveFaq = async values => {
-    try {
-      await (faq
-        ? updateFaq.mutateAsync({ id, ...values })
-        : createFaq.mutateAsync({ id, studyId, ...values }));
-      closeEditor(t('faqs.admin.saved'));
-    } catch (error) {
-      setFormErrors(form.setError, error, FIELD_NAMES);
-    }
+  const handleDelete = async () => {
+    await deleteFaq.mutateAsync(faq.id);
+    closeEditor(t('faqs.admin.deleted'));
   };
 
   return (
@@ -146,24 +89,22 @@ const FaqEditorScreen = ({ navigation, route }) => {
       title={t(faq ? 'faqs.admin.edit' : 'faqs.admin.add')}
       actions={
         faq && (
-          <DeleteFaqButton
-            faq={faq}
-            onDeleted={() => closeEditor(t('faqs.admin.deleted'))}
+          <DeleteButton
+            label={t('faqs.admin.delete')}
+            title={t('faqs.admin.deleteTitle')}
+            message={t('faqs.admin.deleteMessage', { question: faq.question })}
+            onDelete={handleDelete}
           />
         )
       }
       footer={
-        <>
-          {errors.root && <Notice tone="error" message={errors.root.message} />}
-          <Button
-            label={t('common.save')}
-            disabled={isOffline}
-            onPress={form.handleSubmit(saveFaq)}
-          />
-        </>
+        <SaveFooter
+          control={form.control}
+          label={t('common.save')}
+          onPress={handleSave}
+        />
       }
     >
-      {isOffline && <OfflineBanner />}
       <FaqFields form={form} studyId={studyId} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import diary from './diary.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import faqs from './faqs.json';
+import history from './history.json';
 import notifications from './notifications.json';
 import plan from './plan.json';
 import protocol from './protocol.json';
@@ -27,6 +28,7 @@ export default {
   documents,
   errors,
   faqs,
+  history,
   notifications,
   plan,
   protocol,

@@ -1,0 +1,88 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createEnrolledParticipant } from '../support/enrolledParticipant';
+import { pressButton, submitForm } from '../support/forms';
+import { renderApp } from '../support/renderApp';
+
+const openStudy = async ({ api, coordinator, study }) => {
+  const app = await renderApp({ api, user: coordinator });
+  await pressButton(new RegExp(study.name));
+  return app;
+};
+
+const waitForEmptyList = () =>
+  waitFor(() => expect(screen.queryByText('Needs your attention')).toBeNull());
+
+test('records a missed visit from the list', async () => {
+  const fixture = createEnrolledParticipant();
+  const visit = fixture.api.addVisit({ startsAt: '2027-03-05T14:00:00Z' });
+  await openStudy(fixture);
+
+  await pressButton(/^Outcome missing/);
+  await pressButton('They missed it');
+
+  await waitForEmptyList();
+  expect(visit.status).toBe('missed');
+});
+
+test('calls a participant who has not seen a change', async () => {
+  const fixture = createEnrolledParticipant();
+  fixture.enrolment.phone = '+12125550177';
+  fixture.api.addVisit();
+  const { platform } = await openStudy(fixture);
+
+  await pressButton('Call Maria Lopez');
+
+  expect(platform.links.getOpenedLinks()).toEqual([
+    { type: 'url', url: 'tel:+12125550177' },
+  ]);
+});
+
+test('resolves an unseen change once the participant was told', async () => {
+  const fixture = createEnrolledParticipant();
+  fixture.api.addVisit();
+  await openStudy(fixture);
+
+  await pressButton(/^Change not seen yet/);
+  await pressButton('I have told them');
+
+  await waitForEmptyList();
+});
+
+test('declines a request that arrives while the screen is open', async () => {
+  const fixture = createEnrolledParticipant();
+  const { api, user } = fixture;
+  const visit = api.addVisit({ startsAt: '2027-04-06T13:00:00Z' });
+  await openStudy(fixture);
+
+  api
+    .actAs(user)
+    .post(`/visits/${visit.id}/reschedule-request`, {
+      version: visit.version,
+      note: 'Fridays',
+    });
+  await pressButton(/^Maria Lopez asked to move/);
+  await pressButton('Keep the current time');
+  await submitForm(
+    { 'Message to the participant': 'The scanner is full.' },
+    'Send message',
+  );
+
+  await waitForEmptyList();
+  expect(visit.reply.kind).toBe('reschedule_declined');
+});
+
+test('replaces a code that is about to expire', async () => {
+  const fixture = createEnrolledParticipant();
+  const enrolment = fixture.api.addEnrolment({
+    code: 'ABCD2345',
+    codeExpiresAt: '2027-03-09T14:00:00Z',
+  });
+  await openStudy(fixture);
+
+  await pressButton(/^Code about to expire/);
+  await pressButton('Replace it with a new code');
+
+  await screen.findByText('Code to join');
+  expect(enrolment.code).not.toBe('ABCD2345');
+});
