@@ -8,6 +8,7 @@ const {
   relaunchApp,
   setOffline,
 } = require('../support/e2e');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const STUDY = {
   name: 'HEART-2 study',
@@ -49,13 +50,6 @@ const createPlan = async factories => {
 };
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-const captureWhenVisible = async (page, text, stateName) => {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureState(page, stateName);
-};
 
 test('Plan, Notifications and FAQs without data', async ({
   factories,

@@ -129,6 +129,7 @@ module.exports = {
   moveVisit,
   openStudy,
   openVisit,
+  pickValue,
   pressSave,
   saveVisit,
 };

@@ -1,0 +1,141 @@
+const { randomUUID } = require('crypto');
+
+const {
+  test,
+  failRoute,
+  getInstant,
+  holdRoute,
+  setOffline,
+} = require('../support/e2e');
+const { getButton } = require('../support/e2e/account');
+const {
+  chooseMenuAction,
+  enterStart,
+  openStudy,
+} = require('../support/e2e/coordinatorPages');
+const { getProtocolDate, proposeSchedule } = require('../support/e2e/protocol');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
+const { PROTOCOL_TEMPLATES } = require('../support/protocol');
+
+const goBack = page => getButton(page, 'Back').click();
+
+test('the protocol schedule and booking from it', async ({
+  factories,
+  openPhone,
+}) => {
+  const { coordinator, study, participant } =
+    await factories.createStudyWithParticipant();
+  const page = await openPhone({ user: coordinator });
+  await openStudy(page);
+  await chooseMenuAction(page, 'Protocol schedule');
+  await captureWhenVisible(page, 'No protocol visits yet', 'protocol/empty');
+  for (const template of PROTOCOL_TEMPLATES) {
+    await coordinator.api.post('/visit-templates', {
+      id: randomUUID(),
+      studyId: study.id,
+      ...template,
+    });
+  }
+  await captureWhenVisible(page, 'Week 2', 'protocol/content');
+  await getButton(page, /^Week 2,/).click();
+  await captureWhenVisible(page, 'Days from baseline', 'protocol/editor');
+  await goBack(page);
+  await goBack(page);
+
+  await page.getByRole('tab', { name: 'Participants' }).click();
+  await page.getByRole('button', { name: participant.displayName }).click();
+  await proposeSchedule(page, getProtocolDate(-18));
+  await captureWhenVisible(page, 'In the past', 'protocol/proposal');
+  await getButton(page, /^Week 2,/).click();
+  await enterStart(page, { date: getProtocolDate(5) });
+  await captureWhenVisible(
+    page,
+    'Reason for this date',
+    'protocol/adjust-outside-window',
+  );
+});
+
+test('action items and the audit trail', async ({ factories, openPhone }) => {
+  const coordinator = await factories.createCoordinator();
+  const study = await factories.createStudy(coordinator);
+  const participant = await factories.enrolParticipant(
+    study,
+    {},
+    { phone: '+12125550177' },
+  );
+  await factories.createVisit(participant, {
+    title: 'Screening',
+    startsAt: getInstant(-3, '09:00'),
+  });
+  await factories.createVisit(participant, {
+    startsAt: getInstant(1, '09:00'),
+  });
+  const visit = await factories.createVisit(participant, {
+    title: 'Week 8 check-up',
+    startsAt: getInstant(30, '09:00'),
+    instructions: [{ text: 'Fast for 8 hours.', remindOffsetMin: 480 }],
+  });
+  const { version } = await coordinator.api.patch(`/visits/${visit.id}`, {
+    version: visit.version,
+    startsAt: getInstant(31, '10:00'),
+    reason: 'Scanner repair',
+  });
+  await participant.api.post(`/visits/${visit.id}/reschedule-request`, {
+    version,
+    note: 'Any Friday morning',
+  });
+  const page = await openPhone({ user: coordinator });
+  await openStudy(page);
+  await captureWhenVisible(
+    page,
+    'Needs your attention',
+    'action-items/content',
+  );
+
+  await chooseMenuAction(page, 'Audit trail');
+  await captureWhenVisible(page, 'Scanner repair', 'history/content');
+  await goBack(page);
+
+  await getButton(page, /asked to move, P-001/).click();
+  await captureWhenVisible(page, 'Choose a new time', 'action-items/request');
+  await getButton(page, 'Keep the current time').click();
+  await captureWhenVisible(
+    page,
+    'Message to the participant',
+    'action-items/decline',
+  );
+});
+
+test('the team', async ({ factories, openPhone }) => {
+  const coordinator = await factories.createCoordinator();
+  const study = await factories.createStudy(coordinator);
+  await coordinator.api.post(`/studies/${study.id}/invitations`, {
+    id: randomUUID(),
+    email: 'sam.reed@example.org',
+  });
+  const page = await openPhone({ user: coordinator });
+  await openStudy(page);
+
+  const stopFailing = await failRoute(page, 'GET /studies/*/team');
+  await chooseMenuAction(page, 'Team');
+  await captureWhenVisible(page, 'This did not load', 'team/error');
+  await stopFailing();
+  await goBack(page);
+
+  const release = await holdRoute(page, 'GET /audit-events');
+  await chooseMenuAction(page, 'Audit trail');
+  await captureWhenVisible(page, 'Export as CSV', 'history/loading');
+  await release();
+  await goBack(page);
+
+  await chooseMenuAction(page, 'Team');
+  await captureWhenVisible(page, 'sam.reed@example.org', 'team/content');
+  await getButton(page, 'Invite a colleague').click();
+  await getButton(page, 'Send invitation').click();
+  await setOffline(page, true);
+  await captureWhenVisible(
+    page,
+    'reconnect to save',
+    'team/invite-invalid-offline',
+  );
+});

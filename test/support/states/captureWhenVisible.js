@@ -1,0 +1,11 @@
+const { expect } = require('@playwright/test');
+
+const { getText } = require('../e2e/account');
+const { captureState } = require('./captureState');
+
+const captureWhenVisible = async (page, text, stateName) => {
+  await expect(getText(page, text).first()).toBeVisible();
+  await captureState(page, stateName);
+};
+
+module.exports = { captureWhenVisible };
