@@ -169,6 +169,21 @@ describe('a half-written entry', () => {
     expect(screen.queryByText('Headache')).toBeNull();
   });
 
+  test('is no longer offered once its text has been erased', async () => {
+    const { relaunch } = await openNewEntry();
+    await fillField(TITLE, 'Head');
+    await relaunchToDiary(relaunch);
+    await pressButton('Continue writing');
+
+    await fillField(TITLE, '');
+    await pressButton('Back');
+
+    await screen.findByText('No entries yet');
+    await waitFor(() =>
+      expect(screen.queryByText('You have an unfinished entry')).toBeNull(),
+    );
+  });
+
   test.each([
     ['saved', ['Save']],
     ['discarded', ['Back', 'Discard changes']],

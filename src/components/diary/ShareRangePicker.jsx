@@ -18,7 +18,7 @@ const ShareRangePicker = ({
   const { formatDate } = useFormatters();
   const getDateProps = date => ({
     value: date,
-    text: formatDate(date, 'dayMonthYear'),
+    text: formatDate(date, 'shortWithYear'),
     icon: null,
   });
 

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { findLatestDraft } from '../../database/diary/drafts';
 import {
@@ -77,7 +78,10 @@ export const useEditorData = entryId => {
 /** Returns a function that refetches the diary's lists after a write. */
 export const useRefreshDiary = () => {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [DIARY_KEY] });
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: [DIARY_KEY] }),
+    [queryClient],
+  );
 };
 
 /** Returns a function that drops the diary's cached entries. */

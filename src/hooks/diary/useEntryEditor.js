@@ -28,6 +28,7 @@ import { useRefreshDiary } from './useDiaryQueries';
 /** Stores each change as a draft. Returns a ref that is set to stop doing so. */
 const useDraftAutosave = (form, entry) => {
   const diary = useDiary();
+  const refreshDiary = useRefreshDiary();
   const isStoppedRef = useRef(false);
 
   useEffect(() => {
@@ -41,8 +42,12 @@ const useDraftAutosave = (form, entry) => {
         : removeDraft(diary, entryId);
       write.catch(error => logError('saveDraft', error));
     });
-    return subscription.unsubscribe;
-  }, [diary, entry, form]);
+    return () => {
+      subscription.unsubscribe();
+      // The list says whether a draft exists.
+      refreshDiary();
+    };
+  }, [diary, entry, form, refreshDiary]);
 
   return isStoppedRef;
 };
@@ -71,9 +76,7 @@ export const useEntryEditor = ({ entry, draft, defaultType }) => {
 
   const discardDraft = () => {
     isAutosaveStoppedRef.current = true;
-    removeDraft(diary, entryId).then(refreshDiary, error =>
-      logError('removeDraft', error),
-    );
+    removeDraft(diary, entryId).catch(error => logError('removeDraft', error));
   };
 
   // Leaving the locked screen asks nothing and keeps the draft.

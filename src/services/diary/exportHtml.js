@@ -51,7 +51,7 @@ const renderRow = (entry, { t, formatters }) => {
   const { date, time } = getEntryWallClock(entry);
   return html`<tr>
     <td>
-      <p>${formatters.formatDate(date, 'dayMonthYear')}</p>
+      <p>${formatters.formatDate(date, 'shortWithYear')}</p>
       <p class="secondary">
         ${formatters.formatDate(date, 'shortWeekday')}
         ${formatters.formatTime(time)}
@@ -71,7 +71,7 @@ const renderTable = ({ entries, t, formatters }) => html`
   <table>
     <thead>
       <tr>
-        <th style="width: 23%">${t('diary.pdf.columns.when')}</th>
+        <th style="width: 17%">${t('diary.pdf.columns.when')}</th>
         <th style="width: 13%">${t('diary.pdf.columns.type')}</th>
         <th>${t('diary.pdf.columns.entry')}</th>
         <th style="width: 19%">${t('diary.pdf.columns.severityOrDose')}</th>

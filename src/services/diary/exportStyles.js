@@ -5,6 +5,11 @@ import { html } from '../../utils/diary/html';
 export const EXPORT_STYLES = html`<style>
   @page {
     margin: 16mm 14mm;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: ${printColors.textSecondary};
+      font: 9pt sans-serif;
+    }
   }
   body {
     margin: 0;

@@ -77,7 +77,7 @@ export const computeChartLayout = ({ points, range, width, height }) => {
 
 /** Returns the date style of a chart's axis and caption. */
 export const getChartDateStyle = ({ startDate, endDate }) =>
-  startDate.slice(0, 4) === endDate.slice(0, 4) ? 'short' : 'dayMonthYear';
+  startDate.slice(0, 4) === endDate.slice(0, 4) ? 'short' : 'shortWithYear';
 
 /** Returns the text alternative of a series' chart. */
 export const describeSeries = ({ series, range, t, formatters }) => {
