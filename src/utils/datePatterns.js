@@ -11,6 +11,7 @@ const LANGUAGE_NEUTRAL_PATTERNS = {
 const DAY_FIRST_PATTERNS = {
   ...LANGUAGE_NEUTRAL_PATTERNS,
   short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
   dayMonth: 'd MMMM',
   dayMonthYear: 'd MMMM yyyy',
   medium: 'EEE d MMMM',
@@ -22,6 +23,7 @@ const DAY_FIRST_PATTERNS = {
 const MONTH_FIRST_PATTERNS = {
   ...LANGUAGE_NEUTRAL_PATTERNS,
   short: 'MMM d',
+  shortWithYear: 'MMM d, yyyy',
   dayMonth: 'MMMM d',
   dayMonthYear: 'MMMM d, yyyy',
   medium: 'EEE, MMMM d',
@@ -33,6 +35,7 @@ const MONTH_FIRST_PATTERNS = {
 const SPANISH_PATTERNS = {
   ...LANGUAGE_NEUTRAL_PATTERNS,
   short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
   dayMonth: "d 'de' MMMM",
   dayMonthYear: "d 'de' MMMM 'de' yyyy",
   medium: "EEE d 'de' MMMM",
