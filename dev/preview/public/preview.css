@@ -76,3 +76,8 @@ body > div[style*='safe-area-inset-top'] {
     padding: 20px 0 0 !important;
   }
 }
+
+/* Like the Android picker, which has no background of its own. */
+select {
+  background: transparent;
+}

@@ -35,7 +35,8 @@ const test = baseTest.extend({
         ...contextOptions
       } = {}) => {
         const context = await createPhoneContext(browser, {
-          timeZone,
+          // The fake Date cannot be subclassed, so TZDate is only right in a UTC browser.
+          timeZone: now ? 'UTC' : timeZone,
           locale,
           contextOptions,
         });
@@ -43,6 +44,9 @@ const test = baseTest.extend({
         context.on('weberror', event => pageErrors.push(event.error().stack));
         if (now) {
           await context.clock.install({ time: now });
+          await context.addInitScript(zone => {
+            globalThis.deviceTimeZone = zone;
+          }, timeZone);
         }
         const page = await context.newPage();
         const session = await user?.createSession();

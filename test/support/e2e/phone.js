@@ -3,6 +3,12 @@ const PHONE_VIEWPORT = { width: 390, height: 844 };
 const launchApp = async (page, { session, beforeLaunch }) => {
   await page.goto(`${process.env.TEST_PREVIEW_URL}/?paused`);
   await page.waitForFunction(() => globalThis.trialsidePreview);
+  await page.evaluate(() => {
+    const { deviceTimeZone, trialsidePlatform } = globalThis;
+    if (deviceTimeZone) {
+      trialsidePlatform.device.setTimeZone(deviceTimeZone);
+    }
+  });
   await beforeLaunch?.(page);
   await page.evaluate(
     initialSession => globalThis.trialsidePreview.launchApp(initialSession),
