@@ -83,14 +83,21 @@ test('calendar sync problems', async ({ factories, openPhone }) => {
 
 test('adding one visit', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
+  // Capturing large text remounts the footer, which closes its dialog.
+  const reopenDialog = async () => {
+    await page.keyboard.press('Escape');
+    await getButton(page, 'Add to calendar').click();
+  };
   await page.getByText('Week 4 blood tests').click();
   await setCalendarState(page, { isGrantedOnRequest: false });
   await getButton(page, 'Add to calendar').click();
   await captureWithText(page, 'Calendar access is off', 'add-denied');
 
   await setCalendarState(page, { isGranted: true });
+  await reopenDialog();
   await captureWithText(page, 'Choose a calendar', 'add-choose');
 
+  await reopenDialog();
   await getButton(page, 'Add visit').click();
   await captureWithText(page, 'In your calendar', 'added');
 });

@@ -45,7 +45,11 @@ test('settings section', async ({ factories, openPhone }) => {
   const { participant } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: participant });
   await getButton(page, 'Settings').click();
-  await captureWithText(page, 'only inside the app', 'settings-off');
+  await captureWithText(
+    page,
+    'changes appear only inside the app',
+    'settings-off',
+  );
 
   await setPermissions(page, { isGrantedOnRequest: false });
   await toggleSwitch(page, 'Push notifications');

@@ -21,16 +21,6 @@ import {
   Notice,
 } from '../common';
 
-const Actions = ({ onDismiss, ...buttonProps }) => {
-  const { t } = useTranslation();
-  return (
-    <Columns>
-      <Button variant="tonal" label={t('common.notNow')} onPress={onDismiss} />
-      <Button {...buttonProps} />
-    </Columns>
-  );
-};
-
 const OptIn = ({ onDismiss }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -38,6 +28,9 @@ const OptIn = ({ onDismiss }) => {
   const [showDetails, setShowDetails] = useState(
     useMe().showNotificationDetails,
   );
+  const turnOn = () =>
+    save.mutate({ pushEnabled: true, showNotificationDetails: showDetails });
+
   return (
     <CardGroup>
       <ListRow
@@ -48,9 +41,7 @@ const OptIn = ({ onDismiss }) => {
       />
       <CheckboxRow
         title={t('reminders.settings.showDetails')}
-        subtitle={t(
-          `reminders.settings.showDetails${showDetails ? 'On' : 'Off'}`,
-        )}
+        subtitle={t('reminders.settings.showDetailsHint')}
         value={showDetails}
         onValueChange={setShowDetails}
       />
@@ -58,18 +49,19 @@ const OptIn = ({ onDismiss }) => {
         {save.isError && (
           <Notice tone="error" message={getErrorMessage(save.error)} />
         )}
-        <Actions
-          label={t('reminders.optIn.turnOn')}
-          loading={save.isPending}
-          disabled={isOffline}
-          onDismiss={onDismiss}
-          onPress={() =>
-            save.mutate({
-              pushEnabled: true,
-              showNotificationDetails: showDetails,
-            })
-          }
-        />
+        <Columns>
+          <Button
+            variant="tonal"
+            label={t('common.notNow')}
+            onPress={onDismiss}
+          />
+          <Button
+            label={t('reminders.optIn.turnOn')}
+            loading={save.isPending}
+            disabled={isOffline}
+            onPress={turnOn}
+          />
+        </Columns>
       </CardSection>
     </CardGroup>
   );
@@ -77,6 +69,7 @@ const OptIn = ({ onDismiss }) => {
 
 /** Offers reminders until that is answered, then warns if this phone cannot deliver them. */
 const PushOptInCard = () => {
+  const { t } = useTranslation();
   const { pushEnabled } = useMe();
   const problem = usePushProblem();
   const [isAnswered, setIsAnswered] = usePreference(
@@ -102,11 +95,14 @@ const PushOptInCard = () => {
       title={problem.title}
       subtitle={problem.message}
       footer={
-        <Actions
-          label={problem.actionLabel}
-          onPress={problem.onAction}
-          onDismiss={() => setDismissedName(problem.name)}
-        />
+        <>
+          <Button label={problem.actionLabel} onPress={problem.onAction} />
+          <Button
+            variant="text"
+            label={t('common.notNow')}
+            onPress={() => setDismissedName(problem.name)}
+          />
+        </>
       }
     />
   );

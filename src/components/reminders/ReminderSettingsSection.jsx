@@ -17,6 +17,15 @@ import {
   Text,
 } from '../common';
 
+const getPushSubtitleKey = (pushEnabled, problem) => {
+  if (!pushEnabled) {
+    return 'reminders.settings.pushOff';
+  }
+  return problem?.name === 'blocked'
+    ? 'reminders.settings.pushBlocked'
+    : 'reminders.settings.pushOn';
+};
+
 const ReminderSettingsSection = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,11 +34,7 @@ const ReminderSettingsSection = () => {
   const save = useSavePushSettings();
   const values = { ...useMe(), ...(save.isPending && save.variables) };
 
-  const getSwitchProps = (field, labelKey) => ({
-    title: t(`reminders.settings.${labelKey}`),
-    subtitle: t(
-      `reminders.settings.${labelKey}${values[field] ? 'On' : 'Off'}`,
-    ),
+  const getSwitchProps = field => ({
     value: values[field],
     disabled: isOffline || save.isPending,
     onValueChange: value => save.mutate({ [field]: value }),
@@ -54,13 +59,17 @@ const ReminderSettingsSection = () => {
         <SwitchRow
           icon="notifications-outline"
           tone="accent"
-          {...getSwitchProps('pushEnabled', 'push')}
+          title={t('reminders.settings.push')}
+          subtitle={t(getPushSubtitleKey(values.pushEnabled, problem))}
+          {...getSwitchProps('pushEnabled')}
         />
         {values.pushEnabled && (
           <SwitchRow
             icon="eye-outline"
             tone="info"
-            {...getSwitchProps('showNotificationDetails', 'showDetails')}
+            title={t('reminders.settings.showDetails')}
+            subtitle={t('reminders.settings.showDetailsHint')}
+            {...getSwitchProps('showNotificationDetails')}
           />
         )}
         <ListRow

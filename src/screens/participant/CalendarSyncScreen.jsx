@@ -45,16 +45,19 @@ const CalendarField = ({ calendarSync }) => {
   );
 };
 
-const getToggleSubtitleKey = ({ isEnabled, calendarId }) => {
+const getToggleSubtitleKey = ({ isEnabled, calendarId }, problem) => {
   if (!isEnabled) {
     return 'calendar.toggleOff';
+  }
+  if (problem) {
+    return 'calendar.togglePaused';
   }
   return calendarId === null ? 'calendar.choose.prompt' : 'calendar.toggleOn';
 };
 
 const SettingsCard = ({ calendarSync }) => {
   const { t } = useTranslation();
-  const { settings, status, updateSettings, turnOn } = calendarSync;
+  const { settings, status, problem, updateSettings, turnOn } = calendarSync;
   const [isConfirming, setIsConfirming] = useState(false);
   const hasCalendars = status.hasPermission && status.calendars.length > 0;
 
@@ -69,7 +72,7 @@ const SettingsCard = ({ calendarSync }) => {
         <SwitchRow
           icon="sync-outline"
           title={t('calendar.toggle')}
-          subtitle={t(getToggleSubtitleKey(settings))}
+          subtitle={t(getToggleSubtitleKey(settings, problem))}
           value={settings.isEnabled}
           onValueChange={isEnabled => (isEnabled ? turnOn() : turnOff())}
         />
@@ -80,9 +83,7 @@ const SettingsCard = ({ calendarSync }) => {
           icon="eye-outline"
           tone="info"
           title={t('calendar.showDetails')}
-          subtitle={t(
-            `calendar.showDetails${settings.showDetails ? 'On' : 'Off'}`,
-          )}
+          subtitle={t('calendar.showDetailsHint')}
           value={settings.showDetails}
           onValueChange={showDetails => updateSettings({ showDetails })}
         />
