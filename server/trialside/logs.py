@@ -2,7 +2,7 @@
 
 import logging
 import traceback
-from typing import Any, cast
+from typing import Any
 
 import structlog
 from structlog.typing import EventDict, ExcInfo, Processor
@@ -25,8 +25,9 @@ def describe_exception(exc_info: ExcInfo) -> dict[str, Any]:
 def structure_library_record(logger: object, method_name: str, event: EventDict) -> EventDict:
     """Replace the library messages that would quote a query string or an exception."""
     record: logging.LogRecord = event["_record"]
+    arguments = event.pop("positional_args", ())
     if record.name == "uvicorn.access":
-        _, method, url, _, status = cast(tuple[Any, ...], record.args)
+        _, method, url, _, status = arguments
         event.update(event="request", method=method, path=url.partition("?")[0], status=status)
     elif record.exc_info:
         event["event"] = "unhandled_exception"
@@ -48,6 +49,7 @@ def configure_logging() -> None:
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             foreign_pre_chain=[structure_library_record, *shared_processors],
+            pass_foreign_args=True,
             processor=structlog.processors.JSONRenderer(),
         )
     )

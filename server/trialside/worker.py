@@ -9,9 +9,10 @@ from trialside.settings import WorkerSettings
 
 
 @setup_logging.connect
-def replace_celery_logging(**_: object) -> None:
-    configure_logging()
+def keep_logging_configuration(**_: object) -> None:
+    """Celery replaces the root logger's handlers unless this signal has a receiver."""
 
 
+configure_logging()
 settings = WorkerSettings()
 app = create_celery_app(settings, create_gateways(settings))
