@@ -3,6 +3,7 @@ from sqlalchemy import text
 from tests.support.accounts import PASSWORD
 from tests.support.factories import get_error, list_items, read_json, update_visit
 from tests.support.mail import add_colleague
+from tests.support.records import dump_tables
 from trialside.models import metadata
 
 PHONE = "+4915123456789"
@@ -13,11 +14,7 @@ def delete_account(account, password=PASSWORD):
 
 
 def dump_rows(database):
-    return "\n".join(
-        row
-        for name in metadata.tables
-        for row in database.scalars(text(f"SELECT {name}::text FROM {name}"))
-    )
+    return repr(dump_tables(database, metadata.tables))
 
 
 def test_no_table_keeps_a_participants_contact_data(database, coordinator, participant, visit):

@@ -8,13 +8,13 @@ from aiosmtpd.controller import Controller
 from tests.support.accounts import PASSWORD
 from tests.support.factories import create_study, get_error
 from tests.support.mail import find_code, post_invitation
-from tests.support.ports import find_free_port
+from tests.support.ports import find_free_ports
 from trialside.gateways.factory import create_gateways
 
 
 class Inbox:
     def __init__(self):
-        self.port = find_free_port()
+        [self.port] = find_free_ports(1)
         self.messages = []
         self.reply = "250 OK"
 
