@@ -1,5 +1,6 @@
 const { getInstant } = require('../server/factories');
-const { getButton, pickValue } = require('./coordinatorPages');
+const { getButton } = require('./account');
+const { pickValue } = require('./coordinatorPages');
 
 const WEDNESDAY = 3;
 
