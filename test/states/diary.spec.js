@@ -1,7 +1,10 @@
 const { mkdir, writeFile } = require('fs/promises');
 
 const { getDiaryDatabaseName } = require('../../src/services/diary/diary');
-const { createEntry } = require('../support/diaryEntries');
+const {
+  createEntry,
+  createNumberedEntries,
+} = require('../support/diaryEntries');
 const {
   test,
   expect,
@@ -120,6 +123,25 @@ test('Share View', async ({ factories, openPhone }) => {
   await clickButton(page, 'Show 6 entries');
   await pickDate(page, 'To', '2027-01-31');
   await capture(page, 'share-empty', 'Nothing to show');
+});
+
+test('Share View of 10,000 entries', async ({ factories, openPhone }) => {
+  const titles = ['Headache', 'Nausea', 'Dizziness', 'Rash', 'Tiredness'];
+  const manyEntries = createNumberedEntries(10000).map((entry, index) => ({
+    ...entry,
+    type: 'symptom',
+    title: titles[index % titles.length],
+    severity: 1 + (Math.floor(index / 700) % 5),
+  }));
+  const { page } = await openDiary(
+    { factories, openPhone },
+    { entries: manyEntries, now },
+  );
+
+  await clickButton(page, 'Share');
+
+  await capture(page, 'share-long', '10000 entries');
+  expect(await page.getByText(/^\w.*, \d of 5$/).count()).toBeLessThan(50);
 });
 
 test('Lock and settings', async ({ factories, openPhone }) => {

@@ -4,7 +4,6 @@ import { useEntryEditor } from '../../hooks/diary/useEntryEditor';
 import { Button, HeaderButton, Notice, Screen } from '../common';
 import DiaryGate from './DiaryGate';
 import EntryFields from './EntryFields';
-import PrivacyNotice from './PrivacyNotice';
 import SuggestionChips from './SuggestionChips';
 
 /** `entry` is null for a new entry. The form is outside the gate, so locking keeps it. */
@@ -53,7 +52,6 @@ const EntryEditor = ({ title, entry, draft, suggestions, defaultType }) => {
           />
         )}
         <EntryFields form={form} values={values} />
-        <PrivacyNotice />
       </Screen>
     </DiaryGate>
   );

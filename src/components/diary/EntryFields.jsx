@@ -12,6 +12,7 @@ import {
   FormTimeField,
 } from '../common';
 import { ENTRY_APPEARANCE } from './entryAppearance';
+import PrivacyNotice from './PrivacyNotice';
 import SeverityField from './SeverityField';
 
 /** Too long a text is refused, not cut by maxLength, so a paste loses nothing. */
@@ -105,6 +106,7 @@ const EntryFields = ({ form, values: { type, date } }) => {
       )}
       <TimeFields control={control} date={date} />
       {type === 'symptom' && <SeverityField control={control} />}
+      <PrivacyNotice />
       <EntryTextField
         control={control}
         name="body"

@@ -70,7 +70,10 @@ export const useEntryEditor = ({ entry, draft, defaultType }) => {
       ? toFormValues(entry)
       : createEmptyFormValues({ type: defaultType, now: Date.now(), timeZone }),
   );
-  const form = useForm({ defaultValues: draft ?? defaultValues });
+  const form = useForm({
+    defaultValues: draft ?? defaultValues,
+    mode: 'onChange',
+  });
   const values = useWatch({ control: form.control });
   const isAutosaveStoppedRef = useDraftAutosave(form, entry);
 
