@@ -2,9 +2,11 @@ import { createAppState } from './appState';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createCalendar } from './calendar';
 import { createBiometrics } from './biometrics';
+import CanvasPdfView from './CanvasPdfView';
 import { createClipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { createDevice } from './device';
+import { createDocumentPicker } from './documentPicker';
 import { createFiles } from './files';
 import { createLinks } from './links';
 import { createNetwork } from './network';
@@ -16,6 +18,7 @@ import { createServer } from './server';
 import { createShare } from './share';
 import { createSqlite } from './sqlite';
 import { createMemoryStorage } from './storage';
+import TextPdfView from './TextPdfView';
 
 /**
  * Returns stand-ins for every adapter of src/platform, with test controls.
@@ -46,12 +49,14 @@ export const createStandInPlatform = ({
     clipboard: createClipboard(),
     DateTimePicker,
     device: createDevice(deviceSettings),
+    documentPicker: createDocumentPicker({ files }),
     files,
     links: createLinks(),
     network,
     notifications: createNotifications({ storage }),
     pushGateway: createPushGateway(),
     pdfExport: createPdfExport({ files }),
+    PdfView: globalThis.document ? CanvasPdfView : TextPdfView,
     secureStorage: createSecureStorage({ storage }),
     server,
     share: createShare({ files }),

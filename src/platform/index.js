@@ -6,12 +6,14 @@ import { createBiometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import { device } from './device';
+import { createDocumentPicker } from './documentPicker';
 import { createFiles } from './files';
 import { links } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPushGateway } from './pushGateway';
 import { createPdfExport } from './pdfExport';
+import PdfView from './PdfView';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
 import { share } from './share';
@@ -28,12 +30,14 @@ export const createNativePlatform = () => {
     clipboard,
     DateTimePicker,
     device,
+    documentPicker: createDocumentPicker(files),
     files,
     links,
     network: createNetwork(),
     notifications: createNotifications(),
     pushGateway: createPushGateway(),
     pdfExport: createPdfExport(),
+    PdfView,
     secureStorage,
     server: createServer(serverUrl),
     share,

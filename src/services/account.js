@@ -9,7 +9,7 @@ import { deleteCachedQueries } from '../database/queryCache';
 import { logError } from '../utils/logError';
 import { createStore } from '../utils/store';
 import { closeDiary } from './diary/diary';
-import { clearDocuments } from './documents/clearDocuments';
+import { clearDocuments } from './documents/documentCache';
 import {
   createQueryClient,
   persistQueries,

@@ -1,6 +1,8 @@
 import { logError } from '../utils/logError';
 import { syncDevice } from './deviceSync';
+import { syncDocuments } from './documents/syncDocuments';
 import { getLocaleStore } from './locale';
+import { getOwnDocumentsQuery } from './queries/ownDocuments';
 import { getSessionStore } from './session';
 import { refetchSyncInputs } from './sync/syncInputs';
 
@@ -14,6 +16,12 @@ const runBackgroundSync = async platform => {
   getLocaleStore(platform).refresh();
   await refetchSyncInputs(account);
   await syncDevice({ platform, account });
+  // Last, because a download can outlast the time that the system allows.
+  if (!account.isClosed) {
+    const query = { ...getOwnDocumentsQuery(account), staleTime: 0 };
+    await account.queryClient.prefetchQuery(query);
+    await syncDocuments({ platform, account });
+  }
   // Waits for the clean-up that a 401 response has started.
   await session.restore();
 };

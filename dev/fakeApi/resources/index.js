@@ -2,6 +2,7 @@ import * as accounts from './accounts';
 import * as accountSecurity from './accountSecurity';
 import * as actionItems from './actionItems';
 import * as auditEvents from './auditEvents';
+import * as documents from './documents';
 import * as enrolments from './enrolments';
 import * as faqs from './faqs';
 import * as notifications from './notifications';
@@ -17,6 +18,7 @@ export const RESOURCES = [
   accountSecurity,
   actionItems,
   auditEvents,
+  documents,
   enrolments,
   faqs,
   notifications,

@@ -1,3 +1,9 @@
-const DocumentSync = () => null;
+import { useDocumentSync } from '../../hooks/documents/useOwnDocuments';
+
+/** Observes the document list from launch, so that it and the saved files are ready offline. */
+const DocumentSync = () => {
+  useDocumentSync();
+  return null;
+};
 
 export default DocumentSync;

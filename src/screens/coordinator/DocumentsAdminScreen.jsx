@@ -1,3 +1,92 @@
-const DocumentsAdminScreen = () => null;
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  Fab,
+  IconText,
+  ListCard,
+  Screen,
+} from '../../components/common';
+import QueryList from '../../components/query/QueryList';
+import { useStudyDocuments } from '../../hooks/documents/useStudyDocuments';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import {
+  CATEGORY_APPEARANCES,
+  describeAudience,
+  describeDocument,
+  describeOpenings,
+} from '../../utils/documents';
+
+const StudyDocumentCard = ({ document, onPress }) => {
+  const subtitle = describeDocument(document);
+  const audience = describeAudience(document);
+  const openings = describeOpenings(document);
+  return (
+    <ListCard
+      {...CATEGORY_APPEARANCES[document.category]}
+      title={document.title}
+      subtitle={subtitle}
+      label={[document.title, subtitle, audience, openings].join(', ')}
+      onPress={onPress}
+    >
+      <IconText
+        icon={document.enrolmentId ? 'person-outline' : 'people-outline'}
+      >
+        {audience}
+      </IconText>
+      <IconText icon="eye-outline">{openings}</IconText>
+    </ListCard>
+  );
+};
+
+const DocumentsAdminScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { studyId } = route.params;
+  const query = useStudyDocuments(studyId);
+  const isOffline = useIsOffline();
+
+  const openUpload = () => navigation.navigate('DocumentUpload', { studyId });
+
+  const renderDocument = ({ item }) => (
+    <StudyDocumentCard
+      document={item}
+      onPress={() =>
+        navigation.navigate('DocumentDetail', { documentId: item.id })
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t('documents.title')}
+      scroll={false}
+      fab={
+        <Fab
+          label={t('documents.admin.upload')}
+          icon="add"
+          disabled={isOffline}
+          onPress={openUpload}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        hasFab
+        renderItem={renderDocument}
+        empty={
+          <EmptyState
+            icon="document-text-outline"
+            badgeIcon="add-outline"
+            title={t('documents.emptyTitle')}
+            message={t('documents.admin.emptyMessage')}
+            actionLabel={t('documents.admin.uploadFirst')}
+            actionDisabled={isOffline}
+            onAction={openUpload}
+          />
+        }
+      />
+    </Screen>
+  );
+};
 
 export default DocumentsAdminScreen;

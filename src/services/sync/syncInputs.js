@@ -20,7 +20,7 @@ export const refetchSyncInputs = account => {
 };
 
 // A withdrawal in `me` takes effect even if the other lists could not be refetched.
-const omitWithdrawn = (items, me) => {
+export const omitWithdrawn = (items, me) => {
   const getStudyIds = status =>
     me.enrolments
       .filter(enrolment => enrolment.status === status)

@@ -1,0 +1,62 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CardGroup, Field, RadioRow } from '../common';
+import ParticipantPicker from '../participants/ParticipantPicker';
+
+const AUDIENCES = ['wholeStudy', 'oneParticipant'];
+
+const AddresseeField = ({ control, ...pickerProps }) => {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name: 'enrolment',
+    shouldUnregister: true,
+    rules: { required: t('documents.admin.participantRequired') },
+  });
+  return (
+    <ParticipantPicker
+      {...pickerProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+};
+
+/** The form's `audience`, which has no default, and `enrolment` when it is 'oneParticipant'. */
+const AudienceFields = ({ control, studyId, disabled }) => {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name: 'audience',
+    rules: { required: t('documents.admin.audienceRequired') },
+  });
+  return (
+    <>
+      <Field
+        label={t('documents.admin.audience')}
+        hint={t('documents.admin.audienceHint')}
+        error={fieldState.error?.message}
+      >
+        <CardGroup>
+          {AUDIENCES.map(audience => (
+            <RadioRow
+              key={audience}
+              title={t(`documents.admin.${audience}`)}
+              subtitle={t(`documents.admin.${audience}Hint`)}
+              isSelected={field.value === audience}
+              disabled={disabled}
+              onPress={() => field.onChange(audience)}
+            />
+          ))}
+        </CardGroup>
+      </Field>
+      {field.value === 'oneParticipant' && (
+        <AddresseeField {...{ control, studyId, disabled }} />
+      )}
+    </>
+  );
+};
+
+export default AudienceFields;
