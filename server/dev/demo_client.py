@@ -50,3 +50,11 @@ class DemoClient:
         headers = {"Authorization": f"Bearer {self.tokens[email]}"}
         response = await self.http.request(method, path, json=body, headers=headers)
         return response.json() if response.raise_for_status().content else {}
+
+    async def upload_file(
+        self, email: str, path: str, file: tuple[str, bytes], /, **fields: str
+    ) -> Json:
+        headers = {"Authorization": f"Bearer {self.tokens[email]}"}
+        response = await self.http.post(path, data=fields, files={"file": file}, headers=headers)
+        document: Json = response.raise_for_status().json()
+        return document

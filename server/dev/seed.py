@@ -10,6 +10,8 @@ from sqlalchemy import Executable, insert, select, update
 from dev import demo_data
 from dev.demo_client import DemoClient, Json
 from dev.demo_data import ANA, GRACE, JON, MIRA, RAVI, TOMAS, DemoParticipant
+from dev.demo_documents import catalog
+from dev.demo_documents.catalog import DemoDocument
 from trialside.accounts.models import User
 from trialside.clock import get_utc_now
 from trialside.database import open_standalone_session
@@ -29,6 +31,7 @@ class DemoStudy:
         self.id = str(uuid4())
         self.template_ids = {item.title: str(uuid4()) for item in demo_data.PROTOCOL}
         self.visits: dict[tuple[DemoParticipant, str], Json] = {}
+        self.documents: dict[str, Json] = {}
 
     def get_time(self, days_from_today: int, clock_time: str) -> datetime:
         day = self.today + timedelta(days=days_from_today)
@@ -45,6 +48,22 @@ class DemoStudy:
         body = {"id": str(uuid4()), "studyId": self.id, **body}
         return await self.client.send_request(COORDINATOR, "POST", path, **body)
 
+    async def upload_document(self, item: DemoDocument, **fields: str) -> None:
+        """Add item, or a new version of the document that has its title."""
+        if existing := self.documents.get(item.title):
+            path = f"/documents/{existing['id']}/versions"
+        else:
+            path = "/documents"
+            fields |= {"studyId": self.id, "title": item.title, "category": item.category}
+        self.documents[item.title] = await self.client.upload_file(
+            COORDINATOR, path, (item.file_name, item.content), id=str(uuid4()), **fields
+        )
+
+    async def open_document(self, person: DemoParticipant, item: DemoDocument) -> None:
+        document = self.documents[item.title]
+        path = f"/documents/{document['id']}/opened"
+        await self.client.send_request(person.email, "POST", path, version=document["version"])
+
     async def create_study(self) -> None:
         await self.client.create_user(COORDINATOR, "Clara Voss", "coordinator")
         colleague_id = await self.client.create_user(COLLEAGUE, "Daniel Kim", "coordinator")
@@ -52,9 +71,13 @@ class DemoStudy:
         await self.execute_statement(
             insert(StudyCoordinator).values(study_id=self.id, user_id=colleague_id)
         )
+        for document in catalog.STUDY_DOCUMENTS:
+            await self.upload_document(document)
         for item in demo_data.PROTOCOL:
+            directions = catalog.DIRECTIONS_BY_LOCATION[item.location]
             await self.create_row(
                 "/visit-templates",
+                directions_doc_id=self.documents[directions.title]["id"],
                 id=self.template_ids[item.title],
                 window_before_days=item.window_days,
                 window_after_days=item.window_days,
@@ -89,6 +112,7 @@ class DemoStudy:
         for visit in schedule["items"]:
             self.visits[person, visit["title"]] = visit
             await self.send_reply(person, visit["title"], "seen")
+        await self.open_document(person, catalog.INFORMATION)
         await self.client.send_request(person.email, "POST", "/notifications/read-all")
 
     async def send_reply(
@@ -137,6 +161,16 @@ async def create_history(study: DemoStudy) -> None:
     await study.record_outcomes(days_from_today=-2)
 
 
+async def update_documents(study: DemoStudy) -> None:
+    study.set_clock(-4, "09:40")
+    participant_id = study.visits[MIRA, "Baseline"]["participantId"]
+    await study.upload_document(catalog.DOCTOR_LETTER, participantId=participant_id)
+    await study.upload_document(catalog.AMENDED_CONSENT)
+    for person, clock_time in ((JON, "08:15"), (GRACE, "12:50"), (TOMAS, "19:05")):
+        study.set_clock(-3, clock_time)
+        await study.open_document(person, catalog.AMENDED_CONSENT)
+
+
 async def create_recent_activity(study: DemoStudy) -> None:
     study.set_clock(-2, "15:10")
     await study.update_visit(
@@ -171,5 +205,6 @@ async def seed_if_empty(settings: Settings) -> None:
             return
     study = DemoStudy(settings)
     await create_history(study)
+    await update_documents(study)
     await create_recent_activity(study)
     await study.client.context.database.close_connections()

@@ -37,6 +37,17 @@ def test_demo_study_matches_the_documented_logins(client, settings):
     assert newcomer.post("/enrolments/redeem", json={"code": code}).status_code == 200
 
 
+def test_every_demo_visit_links_directions_that_download(client, settings):
+    asyncio.run(seed_if_empty(settings))
+    participant = sign_in(client, LOGINS[0])
+
+    document_ids = {visit["directionsDocId"] for visit in list_items(participant, "/visits")}
+    responses = [participant.get(f"/documents/{item}/file") for item in document_ids]
+
+    content_types = {response.headers["content-type"] for response in responses}
+    assert content_types == {"application/pdf", "image/png"}
+
+
 def test_database_with_users_is_not_seeded(client, settings, coordinator):
     asyncio.run(seed_if_empty(settings))
 

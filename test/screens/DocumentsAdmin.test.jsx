@@ -1,0 +1,244 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { MAX_FILE_BYTES } from '../../src/utils/documents';
+import { createPdf, listSavedFiles } from '../support/documents';
+import {
+  createEnrolledParticipant,
+  pressByRole,
+} from '../support/enrolledParticipant';
+import { renderApp } from '../support/renderApp';
+import { selectOption } from '../support/selectOption';
+
+const PDF_FILE = new File([createPdf('Wording')], 'Study_leaflet.pdf');
+
+const openDocumentsAdmin = async (scenario = createEnrolledParticipant()) => {
+  const { api, coordinator, study } = scenario;
+  const { platform } = await renderApp({ api, user: coordinator });
+  await pressByRole('button', new RegExp(study.name));
+  await pressByRole('tab', 'Documents');
+  return { ...scenario, platform };
+};
+
+const chooseFile = async ({ documentPicker }, file) => {
+  documentPicker.setNextFile(file);
+  await pressByRole('button', /^Choose a file/);
+  await screen.findByText(file.name);
+};
+
+/** Leaves only the audience to be chosen. */
+const fillUploadForm = async (file = PDF_FILE) => {
+  const app = await openDocumentsAdmin();
+  await pressByRole('button', 'Upload document');
+  await chooseFile(app.platform, file);
+  await selectOption('Category', 'information_sheet');
+  return app;
+};
+
+const chooseMaria = async () => {
+  await pressByRole('radio', 'One participant');
+  await pressByRole('button', /^Participant, /);
+  await pressByRole('button', /^Maria Lopez/);
+};
+
+const pressUpload = async () =>
+  userEvent.press(
+    await screen.findByRole('button', {
+      name: 'Upload and notify',
+      disabled: false,
+      busy: false,
+    }),
+  );
+
+const uploadForWholeStudy = async () => {
+  await pressByRole('radio', 'Whole study');
+  await pressUpload();
+};
+
+const openDocument = async () => {
+  const scenario = createEnrolledParticipant();
+  const { id } = scenario.api.addDocument();
+  const app = await openDocumentsAdmin(scenario);
+  await pressByRole('button', /^Informed consent form, /);
+  return { ...app, id };
+};
+
+const chooseMenuAction = async name => {
+  await pressByRole('button', 'More options');
+  await pressByRole('button', name);
+};
+
+describe('upload', () => {
+  test('lists the document under the title suggested by its file name', async () => {
+    await fillUploadForm();
+
+    await uploadForWholeStudy();
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Study leaflet, Information sheet · 1 KB, Whole study, Opened by 0 of 1',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the audience has no default', async () => {
+    const { api } = await fillUploadForm();
+
+    await pressUpload();
+
+    await screen.findByText('Choose who can see it.');
+    expect(api.store.documents).toEqual([]);
+  });
+
+  test('"One participant" without a choice never reaches the whole study', async () => {
+    const { api } = await fillUploadForm();
+    await pressByRole('radio', 'One participant');
+
+    await pressUpload();
+
+    await screen.findByText('Choose a participant.');
+    expect(api.store.documents).toEqual([]);
+  });
+
+  test('addresses the chosen participant', async () => {
+    const { api, enrolment } = await fillUploadForm();
+    await chooseMaria();
+
+    await pressUpload();
+
+    await screen.findByText('Document uploaded');
+    expect(api.store.documents).toMatchObject([{ enrolmentId: enrolment.id }]);
+  });
+
+  test('an oversized file is refused when it is picked', async () => {
+    const file = new File(['%PDF'], 'scan.pdf');
+    Object.defineProperty(file, 'size', { value: MAX_FILE_BYTES + 1 });
+
+    await fillUploadForm(file);
+
+    expect(screen.getByText(/larger than 25 MB/)).toBeOnTheScreen();
+  });
+
+  test('a refused type is named beside the file', async () => {
+    await fillUploadForm(new File(['plain text'], 'notes.pdf'));
+
+    await uploadForWholeStudy();
+
+    expect(await screen.findByText(/not a PDF, PNG or JPEG/)).toBeOnTheScreen();
+  });
+
+  test('a retry after a lost response adds one document', async () => {
+    const { api } = await fillUploadForm();
+    api.failNext('POST /documents', { isResponseLost: true });
+    await uploadForWholeStudy();
+    await screen.findByText(/We could not reach Trialside/);
+
+    await pressUpload();
+
+    await screen.findByText('Document uploaded');
+    expect(api.store.documents).toHaveLength(1);
+  });
+
+  test('a retry with another audience says that the first attempt arrived', async () => {
+    const { api } = await fillUploadForm();
+    api.failNext('POST /documents', { isResponseLost: true });
+    await uploadForWholeStudy();
+    await screen.findByText(/We could not reach Trialside/);
+
+    await chooseMaria();
+    await pressUpload();
+
+    expect(await screen.findByText(/earlier try did reach/)).toBeOnTheScreen();
+  });
+
+  test('cancelling keeps the form', async () => {
+    const { api } = await fillUploadForm();
+    const releaseUpload = api.hold('POST /documents');
+    await uploadForWholeStudy();
+
+    await pressByRole('button', 'Cancel upload');
+    releaseUpload();
+
+    await screen.findByRole('button', { name: 'Upload and notify' });
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Study leaflet');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('the temporary copy is removed afterwards', async () => {
+    const { files } = (await fillUploadForm()).platform;
+
+    await uploadForWholeStudy();
+
+    await waitFor(async () =>
+      expect(await files.list(files.exportsDirectory)).toEqual([]),
+    );
+  });
+
+  test('a file that cannot be read is reported', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { platform } = await openDocumentsAdmin();
+    await pressByRole('button', 'Upload document');
+    platform.documentPicker.failNextPick();
+
+    await pressByRole('button', /^Choose a file/);
+
+    expect(await screen.findByText(/could not read that/)).toBeOnTheScreen();
+  });
+});
+
+describe('a document', () => {
+  test('a new version is listed above the earlier one', async () => {
+    const { platform } = await openDocument();
+    await pressByRole('button', 'Upload new version');
+    await chooseFile(platform, PDF_FILE);
+
+    await pressUpload();
+
+    await screen.findByText('Version 2');
+    expect(
+      screen.getAllByText(/^Version \d$/).map(row => row.props.children),
+    ).toEqual(['Version 2', 'Version 1']);
+  });
+
+  test('a preview leaves no file on the phone', async () => {
+    const { platform, coordinator } = await openDocument();
+    await pressByRole('button', /^Preview, /);
+    await screen.findByText('Page 1 of 1');
+
+    await pressByRole('button', 'Back');
+
+    await waitFor(async () =>
+      expect(await listSavedFiles(platform, coordinator.id)).toEqual([]),
+    );
+  });
+
+  test('the audience shows an opening as it happens', async () => {
+    const { api, user, id } = await openDocument();
+    await pressByRole('button', /^Opened by 0 of 1/);
+    await screen.findByText('Not opened yet');
+
+    api.actAs(user).post(`/documents/${id}/opened`, { version: 1 });
+
+    expect(await screen.findByText('Opened')).toBeOnTheScreen();
+  });
+
+  test('its title can be corrected', async () => {
+    await openDocument();
+    await chooseMenuAction('Edit details');
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Consent B');
+
+    await pressByRole('button', 'Save');
+
+    expect(await screen.findByText('Consent B')).toBeOnTheScreen();
+  });
+
+  test('removal asks first and returns to the list', async () => {
+    const { api } = await openDocument();
+    await chooseMenuAction('Remove document');
+    await screen.findByText('Remove this document?');
+    expect(api.store.documents).toHaveLength(1);
+
+    await pressByRole('button', 'Remove');
+
+    expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+  });
+});

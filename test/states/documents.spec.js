@@ -1,0 +1,204 @@
+const { createPdfFile } = require('../support/documents');
+const {
+  test,
+  expect,
+  callPlatform,
+  captureState,
+  failRoute,
+  holdRoute,
+  relaunchApp,
+  setOffline,
+} = require('../support/e2e');
+const { getButton } = require('../support/e2e/account');
+const {
+  chooseMenuAction,
+  openStudy,
+} = require('../support/e2e/coordinatorPages');
+const { readDemoFile } = require('../support/e2e/demoFiles');
+const {
+  chooseFile,
+  createDocument,
+  createVersion,
+  getDocumentRow,
+  goBack,
+  openDocumentsTab,
+} = require('../support/e2e/documents');
+
+const CONSENT = 'Informed consent form';
+const INFORMATION = 'About the HEART-2 study';
+const DIRECTIONS = 'Finding Riverside Clinic';
+const PARKING = 'Imaging Centre parking';
+const EXPENSES = 'Travel expenses form';
+
+/** Returns the information sheet. */
+const createDocuments = async ({ coordinator, study, participant }) => {
+  const addDocument = (title, category, file, fields) =>
+    createDocument(coordinator, study, { title, category, file, ...fields });
+  const damagedFile = { name: 'a.pdf', bytes: Buffer.from('%PDF damaged') };
+  await addDocument(CONSENT, 'consent', damagedFile);
+  const directions = readDemoFile('clinic.pdf', 'build_clinic_directions');
+  await addDocument(DIRECTIONS, 'directions', directions);
+  const parking = readDemoFile('parking.png', 'build_parking_map');
+  await addDocument(PARKING, 'directions', parking);
+  const expenses = readDemoFile('travel.pdf', 'build_expenses_form');
+  const participantId = participant.id;
+  await addDocument(EXPENSES, 'other', expenses, { participantId });
+  const information = readDemoFile('about.pdf', 'build_information_sheet');
+  return addDocument(INFORMATION, 'information_sheet', information);
+};
+
+const captureWithText = async (page, text, name) => {
+  await expect(page.getByText(text).locator('visible=true')).toBeVisible();
+  await captureState(page, name);
+};
+
+const holdDownloads = page =>
+  page.evaluate(() => {
+    globalThis.releaseDownloads =
+      globalThis.trialsidePlatform.files.holdDownloads();
+  });
+
+/** Captures the loading, error and empty states of the Documents tab. */
+const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
+  let releaseList;
+  const page = await openPhone({
+    user,
+    beforeLaunch: async phone => {
+      releaseList = await holdRoute(phone, 'GET /documents');
+    },
+  });
+  await openTab(page);
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  await captureState(page, `${area}/loading`);
+
+  const restoreList = await failRoute(page, 'GET /documents', { status: 403 });
+  releaseList();
+  await relaunchApp(page);
+  await openTab(page);
+  await captureWithText(page, 'Try again', `${area}/error`);
+
+  await restoreList();
+  await getButton(page, 'Try again').click();
+  await captureWithText(page, 'No documents yet', `${area}/empty`);
+};
+
+const openDocumentsAdmin = async page => {
+  await openStudy(page);
+  await openDocumentsTab(page);
+};
+
+test('Documents', async ({ factories, openPhone }) => {
+  const scenario = await factories.createStudyWithParticipant();
+  const information = await createDocuments(scenario);
+  const page = await openPhone({ user: scenario.participant });
+  await openDocumentsTab(page);
+
+  await getDocumentRow(page, DIRECTIONS).click();
+  await captureWithText(page, 'Page 1 of 1', 'document-viewer/pdf');
+  await goBack(page);
+  await getDocumentRow(page, INFORMATION).click();
+  await expect(page.getByText('Page 1 of 3')).toBeVisible();
+  await goBack(page);
+  await getDocumentRow(page, CONSENT).click();
+  await captureWithText(page, 'could not show', 'document-viewer/unreadable');
+  await goBack(page);
+  await callPlatform(page, 'files.failNextDownload');
+  await getDocumentRow(page, EXPENSES).click();
+  await captureWithText(page, 'has free space', 'document-viewer/failed');
+  await goBack(page);
+
+  await holdDownloads(page);
+  await getDocumentRow(page, PARKING).click();
+  await captureWithText(page, 'Getting the', 'document-viewer/downloading');
+  await goBack(page);
+  await captureWithText(page, 'Downloading · 50%', 'documents/content');
+  await page.evaluate(() => globalThis.releaseDownloads());
+  await getDocumentRow(page, PARKING).click();
+  await captureWithText(page, 'Zoom 100%', 'document-viewer/image');
+  await getButton(page, 'Zoom in').click();
+  await getButton(page, 'Zoom in').click();
+  await captureWithText(page, 'Zoom 200%', 'document-viewer/image-zoomed');
+  await goBack(page);
+
+  await createVersion(scenario.coordinator, information, createPdfFile('New'));
+  await expect(page.getByText('New version available')).toBeVisible();
+  await setOffline(page, true);
+  await captureWithText(page, 'Offline', 'documents/offline');
+  await getDocumentRow(page, INFORMATION).click();
+  await captureWithText(page, 'Page 1 of 3', 'document-viewer/outdated');
+  await goBack(page);
+  await getDocumentRow(page, EXPENSES).click();
+  await captureWithText(page, 'You are offline', 'document-viewer/offline');
+});
+
+test('Documents without rows', async ({ factories, openPhone }) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  await captureListWithoutRows({
+    openPhone,
+    user: participant,
+    area: 'documents',
+    openTab: openDocumentsTab,
+  });
+});
+
+test('Documents Admin without rows', async ({ factories, openPhone }) => {
+  const { coordinator } = await factories.createStudyWithParticipant();
+  await captureListWithoutRows({
+    openPhone,
+    user: coordinator,
+    area: 'documents-admin',
+    openTab: openDocumentsAdmin,
+  });
+});
+
+test('Documents Admin', async ({ factories, openPhone }) => {
+  const scenario = await factories.createStudyWithParticipant();
+  const { coordinator, study, participant } = scenario;
+  await factories.enrolParticipant(study, { displayName: 'Jon Weber' });
+  const information = await createDocuments(scenario);
+  await createVersion(coordinator, information, createPdfFile('New wording'));
+  await participant.api.post(`/documents/${information.id}/opened`, {
+    version: 2,
+  });
+  const page = await openPhone({ user: coordinator });
+  await openDocumentsAdmin(page);
+  await captureWithText(page, 'Opened by 1 of 2', 'documents-admin/content');
+
+  await getDocumentRow(page, INFORMATION).click();
+  await captureWithText(page, 'about.pdf', 'documents-admin/detail');
+  await getDocumentRow(page, 'Opened by 1 of 2').click();
+  await captureWithText(page, 'Jon Weber', 'documents-admin/audience');
+  await goBack(page);
+  await getButton(page, 'Upload new version').click();
+  await captureWithText(page, 'in place of', 'documents-admin/new-version');
+  await goBack(page);
+  await chooseMenuAction(page, 'Edit details');
+  await captureWithText(page, 'Category', 'documents-admin/edit');
+  await goBack(page);
+  await chooseMenuAction(page, 'Remove document');
+  await captureWithText(page, 'cannot be undone', 'documents-admin/remove');
+  await getButton(page, 'Cancel').click();
+  await setOffline(page, true);
+  await captureWithText(page, 'Offline', 'documents-admin/detail-offline');
+});
+
+test('Upload', async ({ factories, openPhone }) => {
+  const { coordinator } = await factories.createStudyWithParticipant();
+  const page = await openPhone({ user: coordinator });
+  await openDocumentsAdmin(page);
+  await getButton(page, 'Upload document').click();
+  await captureWithText(page, 'Choose a file', 'document-upload/empty');
+  await getButton(page, 'Upload and notify').click();
+  await captureWithText(page, 'Choose who can', 'document-upload/invalid');
+
+  await chooseFile(page, { ...createPdfFile('A'), name: 'Signed_consent.pdf' });
+  await page.getByLabel('Category').selectOption({ label: 'Consent' });
+  await page.getByRole('radio', { name: 'One participant' }).click();
+  await page.getByRole('button', { name: /^Participant, / }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Maria' }).click();
+  await holdRoute(page, 'POST /documents');
+  await getButton(page, 'Upload and notify').click();
+  await captureWithText(page, 'Uploading', 'document-upload/uploading');
+});

@@ -1,0 +1,55 @@
+const { randomUUID } = require('node:crypto');
+
+const { createPdfFile, createUploadForm } = require('../documents');
+const { getButton } = require('./account');
+
+const createDocument = (coordinator, study, fields) =>
+  coordinator.api.post(
+    '/documents',
+    createUploadForm({
+      id: randomUUID(),
+      studyId: study.id,
+      title: 'Informed consent form',
+      category: 'consent',
+      file: createPdfFile('First wording', 'Signatures'),
+      ...fields,
+    }),
+  );
+
+const createVersion = (coordinator, { id }, file) =>
+  coordinator.api.post(
+    `/documents/${id}/versions`,
+    createUploadForm({ id: randomUUID(), file }),
+  );
+
+const openDocumentsTab = page =>
+  page.getByRole('tab', { name: 'Documents' }).click();
+
+const getDocumentRow = (page, title) =>
+  page.getByRole('button', { name: new RegExp(`^${title}, `) });
+
+/** Returns the rendered PDF page that has this text. */
+const getPdfPage = (page, text) => page.getByRole('img', { name: text });
+
+const chooseFile = async (page, { name, bytes }) => {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: /^Choose a file|Tap to change$/ })
+    .click();
+  const chooser = await chooserPromise;
+  const buffer = Buffer.from(bytes);
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
+  await page.getByRole('button', { name: `${name}, ` }).waitFor();
+};
+
+const goBack = page => getButton(page, 'Back').click();
+
+module.exports = {
+  chooseFile,
+  createDocument,
+  createVersion,
+  getDocumentRow,
+  getPdfPage,
+  goBack,
+  openDocumentsTab,
+};
