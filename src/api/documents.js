@@ -24,11 +24,8 @@ export const fetchDocumentAudience = async (http, { documentId, cursor }) =>
   (await http.get(`/documents/${documentId}/audience`, { params: { cursor } }))
     .data;
 
-/** Returns the `url` and `headers` with which the platform downloads one version. */
-export const getFileRequest = (http, { id, version }) => ({
-  url: http.getUri({ url: `/documents/${id}/file`, params: { version } }),
-  headers: { Authorization: http.defaults.headers.Authorization },
-});
+export const getDocumentFilePath = ({ id, version }) =>
+  `/documents/${id}/file?version=${version}`;
 
 const postUpload = async (http, path, { signal, onProgress, ...fields }) => {
   const form = new FormData();

@@ -80,15 +80,11 @@ export const listLinkableDocuments = (documents, participantId) => {
   ];
 };
 
-/** Returns true, or the reason why the server would refuse a picked file. */
-export const validateFile = file => {
-  if (!file) {
-    return i18n.t('documents.admin.fileRequired');
-  }
-  return (
-    file.sizeBytes <= MAX_FILE_BYTES || i18n.t('documents.admin.fileTooLarge')
-  );
-};
+/** Returns the message for a picked file that is too large, or undefined. */
+export const getFileSizeError = file =>
+  file?.sizeBytes > MAX_FILE_BYTES
+    ? i18n.t('documents.admin.fileTooLarge')
+    : undefined;
 
 /** 'site_map.final.pdf' → 'site map.final' */
 export const suggestTitle = fileName =>

@@ -2,27 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup, Field, RadioRow } from '../common';
+import FormField from '../forms/FormField';
 import ParticipantPicker from '../participants/ParticipantPicker';
 
 const AUDIENCES = ['wholeStudy', 'oneParticipant'];
-
-const AddresseeField = ({ control, ...pickerProps }) => {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({
-    control,
-    name: 'enrolment',
-    shouldUnregister: true,
-    rules: { required: t('documents.admin.participantRequired') },
-  });
-  return (
-    <ParticipantPicker
-      {...pickerProps}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-};
 
 /** The form's `audience`, which has no default, and `enrolment` when it is 'oneParticipant'. */
 const AudienceFields = ({ control, studyId, disabled }) => {
@@ -53,7 +36,12 @@ const AudienceFields = ({ control, studyId, disabled }) => {
         </CardGroup>
       </Field>
       {field.value === 'oneParticipant' && (
-        <AddresseeField {...{ control, studyId, disabled }} />
+        <FormField
+          {...{ control, studyId, disabled }}
+          Component={ParticipantPicker}
+          name="enrolment"
+          rules={{ required: t('documents.admin.participantRequired') }}
+        />
       )}
     </>
   );

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveDocument } from '../../hooks/documents/useStudyDocuments';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { ActionMenu, useConfirm, useToast } from '../common';
 
 const DocumentMenu = ({ document }) => {
@@ -11,6 +11,7 @@ const DocumentMenu = ({ document }) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const removal = useRemoveDocument();
 
@@ -31,7 +32,7 @@ const DocumentMenu = ({ document }) => {
         navigation.goBack();
       }
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
   };
 

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../contexts/PlatformContext';
-import { formatFileSize, validateFile } from '../../utils/documents';
+import { formatFileSize, getFileSizeError } from '../../utils/documents';
 import { logError } from '../../utils/logError';
 import { Field, ListCard, useToast } from '../common';
 
@@ -28,7 +28,10 @@ const FileField = ({ control, disabled, onPick }) => {
   const { field, fieldState } = useController({
     control,
     name: 'file',
-    rules: { validate: validateFile },
+    rules: {
+      required: t('documents.admin.fileRequired'),
+      validate: getFileSizeError,
+    },
   });
   const file = field.value;
   useRemovalOnRelease(file?.path);
@@ -46,7 +49,6 @@ const FileField = ({ control, disabled, onPick }) => {
     }
   };
 
-  const sizeError = file && validateFile(file) !== true && validateFile(file);
   const rowProps = file
     ? {
         icon: 'document-attach-outline',
@@ -63,7 +65,7 @@ const FileField = ({ control, disabled, onPick }) => {
   return (
     <Field
       label={t('documents.admin.file')}
-      error={sizeError || fieldState.error?.message}
+      error={getFileSizeError(file) ?? fieldState.error?.message}
     >
       <ListCard {...rowProps} disabled={disabled} onPress={pickFile} />
     </Field>

@@ -2,11 +2,24 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { createDocument, createDocumentVersion } from '../../api/documents';
+import {
+  createDocument,
+  createDocumentVersion,
+  updateDocument,
+} from '../../api/documents';
 import { setFormErrors } from '../../utils/errorMessages';
 import { useAccountMutation } from '../useAccountMutation';
 import { useCloseEditor } from '../useCloseEditor';
 import { DOCUMENT_RESOURCES } from './useStudyDocuments';
+
+// A repeated create returns the first attempt's row, which lacks later edits.
+const createDocumentWithEdits = async (http, upload) => {
+  const { id, title, category } = upload;
+  const saved = await createDocument(http, upload);
+  if (saved.title !== title.trim() || saved.category !== category) {
+    await updateDocument(http, { id, title, category });
+  }
+};
 
 const useUpload = (mutationFn, { formState, setError }) => {
   const { t } = useTranslation();
@@ -52,6 +65,7 @@ const useUpload = (mutationFn, { formState, setError }) => {
 };
 
 /** `send(fields)` uploads the picked `fields.file`, then closes the screen or shows the error in form. */
-export const useDocumentUpload = form => useUpload(createDocument, form);
+export const useDocumentUpload = form =>
+  useUpload(createDocumentWithEdits, form);
 
 export const useVersionUpload = form => useUpload(createDocumentVersion, form);

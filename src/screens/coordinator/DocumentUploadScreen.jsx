@@ -13,7 +13,13 @@ const DocumentUploadScreen = ({ route }) => {
   const { t } = useTranslation();
   const { studyId } = route.params;
   const form = useForm({
-    defaultValues: { file: null, title: '', category: '', audience: '' },
+    defaultValues: {
+      file: null,
+      title: '',
+      category: '',
+      audience: '',
+      enrolment: null,
+    },
   });
   const upload = useDocumentUpload(form);
   const { control, formState } = form;
