@@ -21,6 +21,7 @@ import {
 import { useAccountMutation } from './useAccountMutation';
 import { useDebouncedValue } from './useDebouncedValue';
 
+const MAX_SEARCH_LENGTH = 120;
 const SEARCH_GC_TIME_MS = 60000;
 
 const getEnrolmentKey = enrolmentId => ['enrolments', 'detail', enrolmentId];
@@ -28,7 +29,9 @@ const getEnrolmentKey = enrolmentId => ['enrolments', 'detail', enrolmentId];
 /** Returns an infinite query whose data is the loaded enrolments, by participant number. */
 export const useEnrolments = ({ studyId, status, searchText = '' }) => {
   const { http } = useAccount();
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search =
+    useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH)) ||
+    undefined;
   const filters = { studyId, status, search };
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,

@@ -10,7 +10,7 @@ const isEmpty = changes => Object.keys(changes).length === 0;
 export const bookVisit = async (http, { content, ...identifiers }) => {
   const { status, ...fields } = content;
   const visit = await createVisit(http, { ...identifiers, ...fields });
-  const changes = getVisitChanges(visit, content);
+  const changes = getVisitChanges(visit, { ...fields, status: visit.status });
   return isEmpty(changes)
     ? visit
     : updateVisit(http, { id: visit.id, version: visit.version, ...changes });

@@ -4,7 +4,7 @@ import ZONES from '@vvo/tzdb/raw-time-zones.json';
 import { matchesSearchQuery, normalizeSearchText } from './searchText';
 import { getUtcOffsetMin, getZoneCity } from './timeZones';
 
-const MAX_RESULT_COUNT = 12;
+const MAX_RESULT_COUNT = 30;
 
 const findZone = timeZone =>
   ZONES.find(zone => zone.name === timeZone) ??
@@ -37,14 +37,26 @@ const getSearchText = zone =>
     zone.alternativeName,
   ].join(' ');
 
-/** Returns `{timeZone, cities}` for each zone that matches query, those named after it first. */
+const listOtherCities = zone =>
+  zone.mainCities.filter(
+    city => !matchesSearchQuery(city, getZoneCity(zone.name)),
+  );
+
+/**
+ * Returns `{timeZone, cities}` for each zone that matches query: first those
+ * named after it, then those with several large cities.
+ */
 export const searchTimeZones = query => {
   const prefix = normalizeSearchText(query);
   const getRank = zone =>
     normalizeSearchText(getZoneCity(zone.name)).startsWith(prefix) ? 0 : 1;
   return ZONES.filter(zone => matchesSearchQuery(getSearchText(zone), query))
-    .sort((first, second) => getRank(first) - getRank(second))
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) ||
+        second.mainCities.length - first.mainCities.length,
+    )
     .slice(0, MAX_RESULT_COUNT)
     .filter(isKnownToDevice)
-    .map(zone => ({ timeZone: zone.name, cities: zone.mainCities }));
+    .map(zone => ({ timeZone: zone.name, cities: listOtherCities(zone) }));
 };

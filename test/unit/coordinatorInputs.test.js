@@ -40,6 +40,15 @@ describe('time zone search', () => {
     expect(searchTimeZones(query)[0].timeZone).toBe(expected);
   });
 
+  test.each([
+    ['Canada', 'America/Toronto'],
+    ['Australia', 'Australia/Sydney'],
+  ])('the results for %j include %s', (query, timeZone) => {
+    expect(searchTimeZones(query)).toContainEqual(
+      expect.objectContaining({ timeZone }),
+    );
+  });
+
   test('getListedTimeZone resolves an alias', () => {
     expect(getListedTimeZone('Asia/Calcutta')).toBe('Asia/Kolkata');
   });

@@ -73,6 +73,7 @@ const DurationField = ({ value, onChange, disabled }) => {
       <PickerButton
         label={label}
         text={formatDuration(value)}
+        trailingIcon="chevron-down"
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />

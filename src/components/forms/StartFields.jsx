@@ -18,6 +18,18 @@ import {
 
 const OCCURRENCES = ['first', 'second'];
 
+/** 'Tue 9 Mar', with the year if it is not the current one; a full month name overflows the column. */
+const formatShortDate = (date, { formatDate, getDate }) => {
+  const year = date.slice(0, 4);
+  return [
+    formatDate(date, 'shortWeekday'),
+    formatDate(date, 'short'),
+    !getDate(Date.now()).startsWith(year) && year,
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
 const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
   const { t } = useTranslation();
   const time = useFormatters().formatTime(start.time);
@@ -50,7 +62,7 @@ const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
  */
 const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
   const { t } = useTranslation();
-  const { formatZoneName } = useFormatters();
+  const formatters = useFormatters(timeZone);
   const instants = listStartInstants(value, timeZone);
   const isNonexistent = value.date && value.time && instants.length === 0;
 
@@ -72,12 +84,13 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
           <DateField
             label={t('coordinator.start.date')}
             value={value.date}
+            text={value.date && formatShortDate(value.date, formatters)}
             onChange={changePart('date')}
             disabled={disabled}
           />
           <TimeField
             label={t('coordinator.start.time', {
-              zone: formatZoneName(timeZone),
+              zone: formatters.formatZoneName(timeZone),
             })}
             value={value.time}
             onChange={changePart('time')}

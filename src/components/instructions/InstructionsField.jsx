@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import {
   CardGroup,
   ListRow,
@@ -28,6 +29,7 @@ const InstructionsField = ({
   disabled,
 }) => {
   const { t } = useTranslation();
+  const { formatReminderOffset } = useFormatters();
   const [editedIndex, setEditedIndex] = useState(null);
   const isFull = instructions.length >= MAX_INSTRUCTION_COUNT;
 
@@ -60,6 +62,11 @@ const InstructionsField = ({
               hasChevron={false}
               leading={<NumberBadge number={index + 1} />}
               title={instruction.text}
+              touchableProps={{
+                accessibilityHint: formatReminderOffset(
+                  instruction.remindOffsetMin,
+                ),
+              }}
               disabled={disabled}
               onPress={() => setEditedIndex(index)}
             >

@@ -1,55 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { hasUsableData } from '../../utils/queryState';
-import { getVisitDisplayStatus, hasVisitEnded } from '../../utils/visits';
-import { Button, CardGroup, ListRow, SectionHeader, Text } from '../common';
+import { hasVisitEnded } from '../../utils/visits';
+import { Button, CardGroup, SectionHeader, Text } from '../common';
 import QueryPlaceholder from '../query/QueryPlaceholder';
-import ReplyLine from '../studies/ReplyLine';
-import VisitStatusChip from '../visits/VisitStatusChip';
+import VisitRow from '../studies/VisitRow';
 
-const VisitRow = ({ visit, now }) => {
+const VisitSection = ({ title, visits, timeZone, now }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDay, formatInstantTime, getDate } = useFormatters(
-    visit.studyTimezone,
-  );
-  const subtitle = t('time.dateAndTime', {
-    date: formatDay(getDate(visit.startsAt), now),
-    time: formatInstantTime(visit.startsAt),
-  });
-  const status = t(`visits.status.${getVisitDisplayStatus(visit, now)}`);
+  const { formatDay, formatInstantTime, getDate } = useFormatters(timeZone);
+
+  const formatStart = ({ startsAt }) =>
+    t('time.dateAndTime', {
+      date: formatDay(getDate(startsAt), now),
+      time: formatInstantTime(startsAt),
+    });
 
   return (
-    <ListRow
-      title={visit.title}
-      subtitle={subtitle}
-      label={[visit.title, subtitle, status].join(', ')}
-      trailing={<VisitStatusChip visit={visit} now={now} />}
-      onPress={() =>
-        navigation.navigate('VisitEditor', {
-          studyId: visit.studyId,
-          visitId: visit.id,
-        })
-      }
-    >
-      <ReplyLine visit={visit} now={now} />
-    </ListRow>
+    visits.length > 0 && (
+      <>
+        <SectionHeader title={title} />
+        <CardGroup>
+          {visits.map(visit => (
+            <VisitRow
+              key={visit.id}
+              visit={visit}
+              now={now}
+              title={visit.title}
+              subtitle={formatStart(visit)}
+            />
+          ))}
+        </CardGroup>
+      </>
+    )
   );
 };
-
-const VisitSection = ({ title, visits, now }) =>
-  visits.length > 0 && (
-    <>
-      <SectionHeader title={title} />
-      <CardGroup>
-        {visits.map(visit => (
-          <VisitRow key={visit.id} visit={visit} now={now} />
-        ))}
-      </CardGroup>
-    </>
-  );
 
 /** @param props.query The enrolment's useVisits query, latest first. */
 const EnrolmentVisits = ({ query, timeZone, now }) => {
@@ -65,11 +51,13 @@ const EnrolmentVisits = ({ query, timeZone, now }) => {
       <VisitSection
         title={t('coordinator.visits.upcoming.label')}
         visits={visits.filter(visit => !hasVisitEnded(visit, now)).reverse()}
+        timeZone={timeZone}
         now={now}
       />
       <VisitSection
         title={t('coordinator.visits.earlier.label')}
         visits={visits.filter(visit => hasVisitEnded(visit, now))}
+        timeZone={timeZone}
         now={now}
       />
       {query.hasNextPage && (

@@ -1,4 +1,4 @@
-import { Avatar, IconTile, ListCard } from '../common';
+import { Avatar, IconTile, ListCard, useHasLargeText } from '../common';
 
 const getLeading = (name, status) => {
   if (name) {
@@ -24,7 +24,7 @@ const getLeading = (name, status) => {
  */
 const ParticipantCard = ({ name, number, status, detail, ...cardProps }) => (
   <ListCard
-    leading={getLeading(name, status)}
+    leading={!useHasLargeText() && getLeading(name, status)}
     title={name ?? number}
     subtitle={[name && number, detail].filter(Boolean).join(' · ')}
     {...cardProps}

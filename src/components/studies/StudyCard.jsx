@@ -5,49 +5,63 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useStudySummary } from '../../hooks/useStudies';
 import { spacing } from '../../theme';
-import { ListCard, StatusChip } from '../common';
+import { HeroCard, HeroPanel, Icon, IconText, Text } from '../common';
 
 const StudyCard = ({ study, onPress }) => {
   const { t } = useTranslation();
   const { formatZoneName, getDate } = useFormatters(study.timezone);
   const { data: summary } = useStudySummary(study.id, getDate(useNow()));
+  const detail = [study.sponsorRef, formatZoneName(study.timezone)]
+    .filter(Boolean)
+    .join(' · ');
+  const visitsText =
+    summary &&
+    t('coordinator.study.visitsToday', { count: summary.todayVisitCount });
+  const activeText =
+    summary &&
+    t('coordinator.study.activeCount', { count: summary.activeCount });
 
   return (
-    <ListCard
-      icon="flask-outline"
-      title={study.name}
-      subtitle={[study.sponsorRef, formatZoneName(study.timezone)]
+    <HeroCard
+      label={[study.name, detail, visitsText, activeText]
         .filter(Boolean)
-        .join(' · ')}
+        .join(', ')}
       onPress={onPress}
     >
-      {summary && (
-        <View style={styles.chips}>
-          <StatusChip
-            tone={summary.todayVisitCount > 0 ? 'primary' : 'neutral'}
-            label={t('coordinator.study.visitsToday', {
-              count: summary.todayVisitCount,
-            })}
-          />
-          <StatusChip
-            tone="neutral"
-            label={t('coordinator.study.activeCount', {
-              count: summary.activeCount,
-            })}
-          />
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="label" color="onGradient">
+            {detail}
+          </Text>
+          <Text variant="headline" color="onGradient">
+            {study.name}
+          </Text>
         </View>
+        <Icon name="chevron-forward" color="onGradient" />
+      </View>
+      {summary && (
+        <HeroPanel style={styles.counts}>
+          <IconText icon="calendar-outline" variant="label" color="onGradient">
+            {visitsText}
+          </IconText>
+          <IconText icon="people-outline" variant="label" color="onGradient">
+            {activeText}
+          </IconText>
+        </HeroPanel>
       )}
-    </ListCard>
+    </HeroCard>
   );
 };
 
 const styles = StyleSheet.create({
-  chips: {
+  heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
   },
+  titles: { flex: 1, gap: spacing.xs },
+  counts: { gap: spacing.sm },
 });
 
 export default StudyCard;

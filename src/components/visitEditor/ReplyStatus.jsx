@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { isVisitUpcoming } from '../../utils/visits';
 import { IconText, Notice } from '../common';
-import { REPLY_APPEARANCES } from '../studies/ReplyLine';
+import { REPLY_APPEARANCES } from '../studies/replyAppearances';
 
 /** What the participant answered, and whether they have opened the latest change. */
 const ReplyStatus = ({ visit, name }) => {

@@ -54,12 +54,6 @@ const StudyVisits = ({ study }) => {
     ...getRangeFilters(range, getStartOfDay(today, study.timezone)),
   });
 
-  const openEditor = visit =>
-    navigation.navigate('VisitEditor', {
-      studyId: study.id,
-      visitId: visit?.id,
-    });
-
   return (
     <Screen
       scroll={false}
@@ -69,7 +63,9 @@ const StudyVisits = ({ study }) => {
         <Fab
           label={t('coordinator.visit.new')}
           disabled={isOffline}
-          onPress={() => openEditor()}
+          onPress={() =>
+            navigation.navigate('VisitEditor', { studyId: study.id })
+          }
         />
       }
     >
@@ -98,7 +94,6 @@ const StudyVisits = ({ study }) => {
             visits={item.visits}
             timeZone={study.timezone}
             now={now}
-            onOpenVisit={openEditor}
           />
         )}
         empty={
