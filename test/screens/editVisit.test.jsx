@@ -27,7 +27,7 @@ const renderVisit = async fields => {
     ...fields,
   });
   await renderStudy(seed);
-  await pressButton(/P-001 · Week 4 check-up/);
+  await pressButton(/^\d\d:\d\d, Maria Lopez/);
   await screen.findByLabelText('Title');
 };
 
@@ -206,7 +206,7 @@ describe('protocol window', () => {
     await enterDate('2027-03-11');
 
     await waitFor(() =>
-      expect(screen.queryByText(/^Not saved yet/)).toBeNull(),
+      expect(screen.queryByText(/^Not saved yet/)).not.toBeOnTheScreen(),
     );
   });
 });

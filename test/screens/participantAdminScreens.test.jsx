@@ -57,7 +57,9 @@ describe('Participants', () => {
 
     await enterText('Search by name or study number', ' lopez ');
 
-    await waitFor(() => expect(screen.queryByText('P-002')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('P-002')).not.toBeOnTheScreen(),
+    );
     expect(screen.getByText('Maria Lopez')).toBeOnTheScreen();
   });
 
@@ -68,7 +70,9 @@ describe('Participants', () => {
 
     await pressRole('radio', 'Invited');
 
-    await waitFor(() => expect(screen.queryByText('Maria Lopez')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Maria Lopez')).not.toBeOnTheScreen(),
+    );
     expect(screen.getByText('P-002')).toBeOnTheScreen();
   });
 });
@@ -107,7 +111,7 @@ describe('Add participant', () => {
     await renderAddParticipant();
 
     expect(await screen.findByText(/^Texting is not set up/)).toBeOnTheScreen();
-    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
   });
 
   test('refuses a study number that is taken', async () => {
@@ -152,7 +156,7 @@ describe("an invited participant's page", () => {
     await renderParticipant('P-002');
 
     expect(await screen.findByText(/^It stopped working/)).toBeOnTheScreen();
-    expect(screen.queryByText('K7RM 4XQ9')).toBeNull();
+    expect(screen.queryByText('K7RM 4XQ9')).not.toBeOnTheScreen();
   });
 
   test('shows the new code after a reissue', async () => {
@@ -162,7 +166,7 @@ describe("an invited participant's page", () => {
     await pressButton('Replace the code');
 
     await screen.findByText('New code ready');
-    expect(screen.queryByText('K7RM 4XQ9')).toBeNull();
+    expect(screen.queryByText('K7RM 4XQ9')).not.toBeOnTheScreen();
     expect(
       screen.getByText(new RegExp(invitation.code.slice(0, 4) + ' ')),
     ).toBeOnTheScreen();

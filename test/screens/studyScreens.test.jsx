@@ -28,7 +28,7 @@ describe('Coordinator Home', () => {
 
     expect(await screen.findByText('1 visit today')).toBeOnTheScreen();
     expect(screen.getByText('HHS-204 · New York time')).toBeOnTheScreen();
-    expect(screen.queryByText('Other Study')).toBeNull();
+    expect(screen.queryByText('Other Study')).not.toBeOnTheScreen();
   });
 
   test('disables New study while offline', async () => {
@@ -179,7 +179,9 @@ describe("the study's visits", () => {
       .delete(`/studies/${seed.study.id}/members/${seed.coordinator.id}`);
 
     await waitFor(() =>
-      expect(screen.queryByRole('button', { name: 'New visit' })).toBeNull(),
+      expect(
+        screen.queryByRole('button', { name: 'New visit' }),
+      ).not.toBeOnTheScreen(),
     );
     expect(screen.getByText(/^This is no longer available/)).toBeOnTheScreen();
   });

@@ -9,7 +9,10 @@ const openStudy = async (page, name = 'Harbor Heart Study') => {
 };
 
 const openVisit = async (page, title) => {
-  await page.getByRole('button', { name: `· ${title},` }).click();
+  // An action item can name the visit too, but only the visit's row starts with its time.
+  await getButton(page, /^\d+:\d\d/)
+    .and(page.getByRole('button', { name: `· ${title},` }))
+    .click();
   await expect(getField(page, 'Title')).toBeVisible();
 };
 
