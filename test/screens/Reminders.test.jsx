@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '../../src/i18n';
 import { getSessionStore } from '../../src/services/session';
 import { setNow } from '../support/clock';
 import { createStudy, getTriggerTimes } from '../support/headlessPhone';
@@ -306,7 +307,7 @@ describe('a reminder that falls due', () => {
     setNow(AFTER_DUE_AT);
     await act(async () => platform.appState.setAppState('active'));
 
-    await screen.findByText('Applies now');
+    await screen.findByText(i18n.t('plan.dueNow'));
     expect(screen.queryByText(BANNER_TITLE)).toBeNull();
   });
 });

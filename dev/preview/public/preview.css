@@ -77,7 +77,7 @@ body > div[style*='safe-area-inset-top'] {
   }
 }
 
-/* Like the Android picker, which has no background of its own. */
+/* SelectField draws the value; its picker is faintly opaque only for TalkBack. */
 select {
-  background: transparent;
+  opacity: 0 !important;
 }
