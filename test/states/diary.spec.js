@@ -23,9 +23,9 @@ const {
   pickDate,
 } = require('../support/e2e/diary');
 
-const now = '2027-03-08T09:41:00Z';
+const now = '2027-03-08T09:41:00-05:00';
 const createEntryAt = (dayAndTime, fields) =>
-  createEntry({ at: `2027-${dayAndTime}+00:00`, ...fields });
+  createEntry({ at: `2027-${dayAndTime}-05:00`, ...fields });
 
 const entries = [
   createEntryAt('03-08T08:10', {

@@ -48,8 +48,6 @@ const openDiary = async (
   const { participant: user, ...study } =
     await factories.createStudyWithParticipant();
   const page = await openPhone({
-    // Under the fake clock that `now` installs, times are formatted correctly only in UTC.
-    ...(phoneOptions.now && { timeZone: 'UTC' }),
     ...phoneOptions,
     user,
     beforeLaunch: launchingPage =>

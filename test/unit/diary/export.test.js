@@ -1,7 +1,8 @@
+import { closeDiary } from '../../../src/services/diary/diary';
 import { createExportHtml } from '../../../src/services/diary/exportHtml';
 import { exportPdf } from '../../../src/services/diary/exportPdf';
 import { createFormatters } from '../../../src/utils/formatters';
-import { openDiary } from '../../support/diary';
+import { USER_ID, openDiary } from '../../support/diary';
 import { createEntry } from '../../support/diaryEntries';
 
 const createReport = ({ language = 'en', ...fields } = {}) => ({
@@ -68,6 +69,17 @@ test('an export removes the previous one', async () => {
   expect(await listExports(platform)).toEqual([
     'Diary-2027-03-08-to-2027-03-08.pdf',
   ]);
+});
+
+test('closing the diary at sign-out removes the export', async () => {
+  const { platform } = await openDiary();
+  await exportPdf(platform, createReport());
+
+  await closeDiary({ platform, userId: USER_ID });
+
+  expect(await platform.files.list(platform.files.exportsDirectory)).toEqual(
+    [],
+  );
 });
 
 test('a failed move leaves no temporary file', async () => {
