@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, text
+from sqlalchemy import NullPool, create_engine, text
 
 from dev.databases import create_temporary_database, migrate_database
 from dev.fakes import create_fake_gateways
@@ -48,6 +48,20 @@ def database(engine):
             connection.execute(table.delete())
         connection.execute(text("ALTER TABLE audit_events ENABLE TRIGGER USER"))
         yield connection
+
+
+@pytest.fixture
+def target_url(server_url):
+    """A second database, with no tables, to migrate or restore into."""
+    with create_temporary_database(server_url, prefix="trialside_target") as url:
+        yield url
+
+
+@pytest.fixture
+def target(target_url):
+    url = parse_database_url(target_url)
+    with create_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as target:
+        yield target
 
 
 @pytest.fixture

@@ -20,3 +20,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_faqs")),
     )
     op.create_index(op.f("ix_faqs_study_id"), "faqs", ["study_id"])
+
+
+def downgrade() -> None:
+    op.drop_table("faqs")

@@ -1,4 +1,3 @@
-
 from tests.support.documents import (
     PDF,
     create_document,

@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.support.documents import create_version, download_file
