@@ -31,16 +31,19 @@ from trialside.studies.router import router as studies_router
 from trialside.team.router import router as team_router
 from trialside.visit_replies.router import router as visit_replies_router
 from trialside.visit_templates.router import router as visit_templates_router
+from trialside.visits.list_router import router as visit_list_router
 from trialside.visits.router import router as visits_router
 
+# Routes are tried in order, so the busiest come first.
 ROUTERS = [
+    visit_list_router,
+    visits_router,
     health.router,
     accounts_router,
     account_security_router,
     team_router,
     studies_router,
     enrolments_router,
-    visits_router,
     visit_replies_router,
     notifications_router,
     visit_templates_router,

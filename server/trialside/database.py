@@ -1,12 +1,28 @@
 """The declarative base and the connection pools."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar, Literal
 
-from sqlalchemy import URL, DateTime, MetaData, NullPool, Text, make_url
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from pydantic_core import from_json, to_json
+from sqlalchemy import (
+    JSON,
+    URL,
+    ColumnElement,
+    CursorResult,
+    DateTime,
+    Executable,
+    MetaData,
+    NullPool,
+    Text,
+    bindparam,
+    func,
+    literal_column,
+    make_url,
+    select,
+)
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -46,6 +62,8 @@ def create_database_engine(database_url: str, **options: Any) -> AsyncEngine:
         parse_database_url(database_url),
         connect_args=CONNECTION_ARGUMENTS,
         hide_parameters=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
         **options,
     )
 
@@ -84,11 +102,32 @@ async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSessi
             yield db_session
 
 
+async def execute_statement(
+    db_session: AsyncSession, statement: Executable, parameters: Mapping[str, Any]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute in the session's transaction, without the ORM's flush and result processing."""
+    connection = await db_session.connection()
+    return await connection.execute(statement, parameters)
+
+
 async def insert_if_absent(db_session: AsyncSession, model: type[Base], **values: Any) -> bool:
     """Insert one row; return False if it conflicts with any unique constraint.
 
     A concurrent insert of the same key blocks until the other transaction ends.
     """
     statement = insert(model).on_conflict_do_nothing().returning(*model.__table__.primary_key)
-    connection = await db_session.connection()
-    return (await connection.execute(statement, values)).first() is not None
+    return (await execute_statement(db_session, statement, values)).first() is not None
+
+
+def build_json_insert(model: type[Base], *conditions: ColumnElement[bool]) -> Insert:
+    """Return an INSERT of the list of dicts in the parameter named after model's table.
+
+    The SQL is the same for any number of rows, so it is prepared once and can be a CTE of another
+    statement. Python-side column defaults do not apply: a missing key is NULL.
+    """
+    table_name = model.__tablename__
+    column_names = [column.name for column in model.__table__.c if column.identity is None]
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{table_name}"), bindparam(table_name, type_=JSON)
+    ).table_valued(*column_names)
+    return insert(model).from_select(column_names, select(rows).where(*conditions))

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import Role
 from trialside.accounts.sessions import Caller, authenticate_session
-from trialside.accounts.tokens import decode_access_token
+from trialside.accounts.tokens import TokenClaims, decode_access_token
 from trialside.context import AppContext
 from trialside.errors import ForbiddenError, UnauthorizedError
 
@@ -40,15 +40,17 @@ read_credentials = HTTPBearer(auto_error=False)
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(read_credentials)]
 
 
-def get_session_id(context: AppContext, credentials: HTTPAuthorizationCredentials | None) -> UUID:
+def get_claims(
+    context: AppContext, credentials: HTTPAuthorizationCredentials | None
+) -> TokenClaims:
     if credentials is None:
         raise UnauthorizedError("Authorization header has no bearer token")
-    return decode_access_token(credentials.credentials, context.settings.token_secret).session_id
+    return decode_access_token(credentials.credentials, context.settings.token_secret)
 
 
 async def get_caller(request: Request, credentials: Credentials) -> Caller:
     context = await get_context(request)
-    session_id = get_session_id(context, credentials)
+    session_id = get_claims(context, credentials).session_id
     async with context.database.autocommit_engine.connect() as connection:
         return await authenticate_session(connection, session_id=session_id, now=context.clock())
 

@@ -1,7 +1,7 @@
 """Base models and field types shared by the request and response schemas."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated, Any, ClassVar, Literal
+from typing import Annotated, Any, ClassVar, Literal, Self
 
 from pydantic import (
     AfterValidator,
@@ -17,6 +17,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
+from sqlalchemy import Row
 
 SUPPORTED_YEARS = range(2000, 2100)
 
@@ -28,6 +29,11 @@ class ApiModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def from_row(cls, row: Row[*tuple[Any, ...]]) -> Self:
+        """Faster than model_validate(row), in which each alias lookup raises AttributeError."""
+        return cls.model_validate(row._asdict())
 
 
 class PatchModel(ApiModel):

@@ -101,6 +101,15 @@ def test_one_refused_visit_books_none(coordinator, participant, other_participan
     assert list_items(participant, "/visits") == []
 
 
+@pytest.mark.usefixtures("template")
+def test_repeated_id_within_a_schedule_is_refused(coordinator, participant):
+    bookings = build_bookings(coordinator, participant.enrolment) * 2
+
+    response = post_schedule(coordinator, participant.enrolment, bookings)
+
+    assert get_field_errors(response) == {"visits": "invalid"}
+
+
 def test_booked_visit_copies_the_template(coordinator, participant, template):
     [visit] = book_proposal(coordinator, participant)
 

@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy import ColumnElement, Executable, Row, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from trialside.accounts.models import Role, User, UserSession
@@ -59,15 +60,30 @@ async def extend_session(connection: AsyncConnection, *, caller: Caller, now: da
         )
 
 
+async def query_session(
+    connection: AsyncConnection,
+    statement: Executable,
+    *,
+    session_id: UUID,
+    now: datetime,
+    **parameters: Any,
+) -> tuple[Caller, Row[*tuple[Any, ...]]]:
+    """Run SELECT_CALLER, or a statement that appends columns to it, on an AUTOCOMMIT connection."""
+    result = await connection.execute(
+        statement, {"session_id": session_id, "now": now, **parameters}
+    )
+    row = result.first()
+    if row is None:
+        raise UnauthorizedError("Session is expired or revoked")
+    caller = Caller(*row[: len(SELECT_CALLER.selected_columns)])
+    await extend_session(connection, caller=caller, now=now)
+    return caller, row
+
+
 async def authenticate_session(
     connection: AsyncConnection, *, session_id: UUID, now: datetime
 ) -> Caller:
-    """Return the session's user. connection must be in AUTOCOMMIT mode."""
-    row = (await connection.execute(SELECT_CALLER, {"session_id": session_id, "now": now})).first()
-    if row is None:
-        raise UnauthorizedError("Session is expired or revoked")
-    caller = Caller(*row)
-    await extend_session(connection, caller=caller, now=now)
+    caller, _ = await query_session(connection, SELECT_CALLER, session_id=session_id, now=now)
     return caller
 
 

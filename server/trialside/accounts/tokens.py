@@ -1,7 +1,7 @@
 """Bearer tokens. They have no exp claim: the session row decides whether one is valid."""
 
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -30,6 +30,8 @@ def encode_access_token(claims: TokenClaims, secret: SecretStr) -> str:
     return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
+# The result depends only on the arguments. Failures are not cached.
+@lru_cache(maxsize=10_000)
 def decode_access_token(token: str, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(token, load_key(secret), algorithms=[ALGORITHM])

@@ -19,7 +19,6 @@ EXPIRING_CODE_HORIZON = timedelta(days=3)
 VISIT_END = Visit.starts_at.op("+", return_type=DateTime(timezone=True))(
     Visit.duration_min * literal_column("interval '1 minute'")
 )
-TOTAL_COUNT = func.count().over().label("total_count")
 
 
 def build_visit_conditions(now: datetime) -> dict[ActionItemKind, ColumnElement[bool]]:
@@ -43,9 +42,17 @@ async def list_visit_items(
     kind: ActionItemKind,
     condition: ColumnElement[bool],
 ) -> ActionItemList:
+    is_item = and_(Visit.study_id == study_id, Enrolment.status == "active", condition)
+    # A window function would join the user and study to every counted row, not only to the page.
+    total_count = (
+        select(func.count())
+        .join_from(Visit, Enrolment)
+        .where(is_item, Visit.voided_at.is_(None))
+        .correlate(None)
+    )
     result = await db_session.execute(
-        SELECT_RECORDS.add_columns(Enrolment.phone, TOTAL_COUNT)
-        .where(Visit.study_id == study_id, Enrolment.status == "active", condition)
+        SELECT_RECORDS.add_columns(Enrolment.phone, total_count.label("total_count"))
+        .where(is_item)
         .order_by(Visit.starts_at, Visit.id)
         .limit(MAX_ITEMS_PER_KIND)
     )
@@ -59,7 +66,7 @@ async def list_visit_items(
             participant_name=row.participant_name,
             phone=row.phone,
             code_expires_at=None,
-            visit=VisitRead.model_validate(row),
+            visit=VisitRead.from_row(row),
         )
         for row in rows
     ]
@@ -70,7 +77,7 @@ async def list_code_items(
     db_session: AsyncSession, *, study_id: UUID, now: datetime
 ) -> ActionItemList:
     result = await db_session.execute(
-        select(Enrolment, TOTAL_COUNT)
+        select(Enrolment, func.count().over().label("total_count"))
         .where(
             Enrolment.study_id == study_id,
             Enrolment.status == "invited",

@@ -25,4 +25,4 @@ async def list_audit_events(
     rows, next_cursor = await fetch_page(
         db_session, statement, sort_key=[AuditEvent.id], page=page, is_descending=is_descending
     )
-    return Page(items=[AuditEventRead.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[AuditEventRead.from_row(row) for row in rows], next_cursor=next_cursor)

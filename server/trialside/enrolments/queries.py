@@ -44,7 +44,7 @@ async def get_enrolment(
     row = result.first()
     if row is None:
         raise NotFoundError(f"No enrolment with enrolment_id={enrolment_id}")
-    return EnrolmentRead.model_validate(row)
+    return EnrolmentRead.from_row(row)
 
 
 def match_search(search: str) -> ColumnElement[bool]:
@@ -70,7 +70,7 @@ async def list_enrolments(
     rows, next_cursor = await fetch_page(
         db_session, statement, sort_key=[Enrolment.participant_number], page=page
     )
-    return Page(items=[EnrolmentRead.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[EnrolmentRead.from_row(row) for row in rows], next_cursor=next_cursor)
 
 
 async def list_participant_enrolments(
@@ -83,4 +83,4 @@ async def list_participant_enrolments(
         .where(Enrolment.participant_id == participant_id)
         .order_by(Enrolment.created_at, Enrolment.id)
     )
-    return [ParticipantEnrolment.model_validate(row) for row in rows]
+    return [ParticipantEnrolment.from_row(row) for row in rows]

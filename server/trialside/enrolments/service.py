@@ -17,7 +17,7 @@ from trialside.enrolments.models import Enrolment
 from trialside.enrolments.schemas import EnrolmentCreate
 from trialside.errors import ConflictError, IdConflictError, InvalidFieldsError, NotFoundError
 from trialside.events.service import publish_invalidation
-from trialside.outbox.service import SmsPayload, enqueue_messages
+from trialside.outbox.service import SmsPayload, build_outbox_rows, enqueue_messages
 from trialside.phones import parse_phone
 from trialside.rate_limits.quotas import get_sms_quotas
 from trialside.rate_limits.service import consume_quotas
@@ -104,7 +104,7 @@ async def enqueue_code_sms(
     payload = SmsPayload(
         enrolment_id=enrolment.id, code=enrolment.code, language=coordinator.language
     )
-    await enqueue_messages(db_session, "sms", [payload], now=now)
+    await enqueue_messages(db_session, build_outbox_rows("sms", [payload], now))
 
 
 async def create_enrolment(

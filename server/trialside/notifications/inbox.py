@@ -38,7 +38,7 @@ async def list_notifications(
     )
     unread_count = await db_session.execute(select(func.count()).where(is_own, IS_UNREAD))
     return NotificationPage(
-        items=[NotificationRead.model_validate(row) for row in rows],
+        items=[NotificationRead.from_row(row) for row in rows],
         next_cursor=next_cursor,
         unread_count=unread_count.scalar_one(),
     )

@@ -7,15 +7,15 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
+from trialside.database import build_json_insert, execute_statement
 from trialside.enrolments.models import Enrolment
 from trialside.notifications.models import Notification, NotificationKind
 from trialside.notifications.schemas import NotificationDetails, NotificationEvent, Recipient
 from trialside.notifications.texts import render_text
-from trialside.outbox.service import PushPayload, enqueue_messages
+from trialside.outbox.service import PushPayload, build_outbox_rows, enqueue_messages
 from trialside.schemas import Language
 from trialside.studies.models import Study
 
@@ -40,7 +40,7 @@ RECIPIENT_COLUMNS = (
     func.coalesce(User.language, "en").label("participant_language"),
     User.push_enabled.is_(True).label("is_push_enabled"),
 )
-INSERT_NOTIFICATION = insert(Notification).on_conflict_do_nothing()
+INSERT_NOTIFICATIONS = build_json_insert(Notification).on_conflict_do_nothing()
 
 
 @dataclass(frozen=True)
@@ -58,11 +58,10 @@ def build_content(details: NotificationDetails, language: Language) -> dict[str,
     return {"title": text.title, "body": text.body, "details": stored_details}
 
 
-async def save_notifications(
-    db_session: AsyncSession, notifications: Sequence[NewNotification], *, now: datetime
-) -> None:
-    """Insert the rows, skipping any id that exists. No push is enqueued."""
-    rows = [
+def build_notification_rows(
+    notifications: Sequence[NewNotification], now: datetime
+) -> list[dict[str, Any]]:
+    return [
         {
             "id": notification.id,
             "enrolment_id": notification.recipient.enrolment_id,
@@ -74,16 +73,12 @@ async def save_notifications(
         }
         for notification in notifications
     ]
-    if rows:
-        connection = await db_session.connection()
-        await connection.execute(INSERT_NOTIFICATION, rows)
 
 
-async def send_notifications(
-    db_session: AsyncSession, notifications: Sequence[NewNotification], *, now: datetime
-) -> None:
-    """Insert the rows, and enqueue one push for each recipient who has opted in."""
-    await save_notifications(db_session, notifications, now=now)
+def build_push_rows(
+    notifications: Sequence[NewNotification], now: datetime
+) -> list[dict[str, Any]]:
+    """Return one outbox row for each recipient who has opted in."""
     pushes: dict[UUID, PushPayload] = {}
     for notification in notifications:
         recipient = notification.recipient
@@ -91,7 +86,15 @@ async def send_notifications(
             pushes[recipient.enrolment_id].visit_count += 1
         elif recipient.is_push_enabled:
             pushes[recipient.enrolment_id] = PushPayload(notification_id=notification.id)
-    await enqueue_messages(db_session, "push", list(pushes.values()), now=now)
+    return build_outbox_rows("push", pushes.values(), now)
+
+
+async def save_notifications(
+    db_session: AsyncSession, notifications: Sequence[NewNotification], *, now: datetime
+) -> None:
+    """Insert the rows, skipping any id that exists. No push is enqueued."""
+    rows = build_notification_rows(notifications, now)
+    await execute_statement(db_session, INSERT_NOTIFICATIONS, {"notifications": rows})
 
 
 async def redact_notifications(
@@ -125,7 +128,7 @@ async def notify_about_document(
     )
     if enrolment_id is not None:
         statement = statement.where(Enrolment.id == enrolment_id)
-    recipients = [Recipient.model_validate(row) for row in await db_session.execute(statement)]
+    recipients = [Recipient.from_row(row) for row in await db_session.execute(statement)]
     details = NotificationDetails(
         event="document_added" if is_new else "document_updated",
         study_name=study.name,
@@ -133,4 +136,5 @@ async def notify_about_document(
         document_title=document_title,
     )
     notifications = [NewNotification(item, details, document_id=document_id) for item in recipients]
-    await send_notifications(db_session, notifications, now=now)
+    await save_notifications(db_session, notifications, now=now)
+    await enqueue_messages(db_session, build_push_rows(notifications, now))

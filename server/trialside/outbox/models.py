@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Any, Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,8 +18,8 @@ class OutboxMessage(Base):
 
     __tablename__ = "outbox_messages"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     channel: Mapped[Channel]
     payload: Mapped[dict[str, Any]]
-    attempt_count: Mapped[int] = mapped_column(default=0)
+    attempt_count: Mapped[int]
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,17 +1,18 @@
 """Adds deliveries to the outbox, in the transaction of the write that causes them."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from datetime import datetime
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trialside.database import build_json_insert, execute_statement
 from trialside.outbox.models import Channel, OutboxMessage
 from trialside.schemas import Language
 
-INSERT_MESSAGE = insert(OutboxMessage)
+INSERT_OUTBOX_MESSAGES = build_json_insert(OutboxMessage)
 
 
 class PushPayload(BaseModel):
@@ -26,17 +27,20 @@ class SmsPayload(BaseModel):
     language: Language
 
 
-async def enqueue_messages(
-    db_session: AsyncSession,
-    channel: Channel,
-    payloads: Sequence[PushPayload | SmsPayload],
-    *,
-    now: datetime,
-) -> None:
-    rows = [
-        {"channel": channel, "payload": payload.model_dump(mode="json"), "next_attempt_at": now}
+def build_outbox_rows(
+    channel: Channel, payloads: Iterable[PushPayload | SmsPayload], now: datetime
+) -> list[dict[str, Any]]:
+    return [
+        {
+            "id": uuid4(),
+            "channel": channel,
+            "payload": payload,
+            "attempt_count": 0,
+            "next_attempt_at": now,
+        }
         for payload in payloads
     ]
-    if rows:
-        connection = await db_session.connection()
-        await connection.execute(INSERT_MESSAGE, rows)
+
+
+async def enqueue_messages(db_session: AsyncSession, rows: list[dict[str, Any]]) -> None:
+    await execute_statement(db_session, INSERT_OUTBOX_MESSAGES, {"outbox_messages": rows})

@@ -38,7 +38,7 @@ async def record_due_reminder_batch(db_session: AsyncSession, *, now: datetime) 
         .limit(BATCH_SIZE)
         .with_for_update(of=Visit, key_share=True, skip_locked=True)
     )
-    visits = [VisitRecord.model_validate(row) for row in rows]
+    visits = [VisitRecord.from_row(row) for row in rows]
     if not visits:
         return 0
     notifications = [

@@ -2,11 +2,11 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from trialside.schemas import ApiModel, CalendarDate, Instant, OptionalNote
 from trialside.visit_templates.schemas import MAX_TEMPLATES_PER_STUDY
-from trialside.visits.schemas import VisitRead
+from trialside.visits.schemas import VisitRead, reject_duplicate_ids
 
 
 class ProposedVisit(ApiModel):
@@ -40,7 +40,11 @@ class ScheduledVisit(ApiModel):
 
 class ScheduleCreate(ApiModel):
     baseline_date: CalendarDate
-    visits: Annotated[list[ScheduledVisit], Field(min_length=1, max_length=MAX_TEMPLATES_PER_STUDY)]
+    visits: Annotated[
+        list[ScheduledVisit],
+        Field(min_length=1, max_length=MAX_TEMPLATES_PER_STUDY),
+        AfterValidator(reject_duplicate_ids),
+    ]
 
 
 class Schedule(ApiModel):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.sessions import Caller
 from trialside.errors import ConflictError
-from trialside.notifications.service import NewNotification, send_notifications
+from trialside.notifications.service import NewNotification
 from trialside.visits import writes
 from trialside.visits.changes import check_version, describe_visit
 from trialside.visits.models import OPEN_STATUSES
@@ -41,15 +41,14 @@ async def save_participant_reply(
     if is_repeated_reply(visit, reply) and visit.is_seen:
         return visit
     visit = await writes.update_visit_row(db_session, visit, reply=reply, is_seen=True)
-    await writes.audit_visit(
-        db_session,
+    audit_row = writes.build_visit_audit_row(
         visit,
         "confirm" if reply.kind == "confirmed" else "request_reschedule",
         actor=participant,
         now=reply.created_at,
         reason=reply.note,
     )
-    await writes.publish_visit_change(db_session, visit)
+    await writes.record_change(db_session, visit, audit_rows=[audit_row], now=reply.created_at)
     return visit
 
 
@@ -68,21 +67,22 @@ async def decline_reschedule_request(
     )
     details = describe_visit(visit, "reschedule_declined", note=note)
     notification = NewNotification(visit, details, visit_id=visit.id)
-    await send_notifications(db_session, [notification], now=now)
-    await writes.audit_visit(
-        db_session, visit, "decline_reschedule", actor=coordinator, now=now, reason=note
+    audit_row = writes.build_visit_audit_row(
+        visit, "decline_reschedule", actor=coordinator, now=now, reason=note
     )
-    await writes.publish_visit_change(db_session, visit)
+    await writes.record_change(
+        db_session, visit, audit_rows=[audit_row], notifications=[notification], now=now
+    )
     return visit
 
 
 async def mark_visit_seen(
-    db_session: AsyncSession, *, participant: Caller, visit_id: UUID, version: int
+    db_session: AsyncSession, *, participant: Caller, visit_id: UUID, version: int, now: datetime
 ) -> None:
     visit = await get_visit(db_session, caller=participant, visit_id=visit_id, lock=True)
     if version == visit.version and not visit.is_seen:
         await writes.update_visit_row(db_session, visit, is_seen=True)
-        await writes.publish_visit_change(db_session, visit)
+        await writes.record_change(db_session, visit, now=now)
 
 
 async def mark_participant_contacted(
@@ -92,5 +92,5 @@ async def mark_participant_contacted(
     check_version(visit, version)
     if not visit.is_contacted:
         await writes.update_visit_row(db_session, visit, is_contacted=True)
-        await writes.audit_visit(db_session, visit, "contact", actor=coordinator, now=now)
-        await writes.publish_visit_change(db_session, visit)
+        audit_row = writes.build_visit_audit_row(visit, "contact", actor=coordinator, now=now)
+        await writes.record_change(db_session, visit, audit_rows=[audit_row], now=now)

@@ -10,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
+from trialside.database import execute_statement
 from trialside.documents.directions import check_directions_document
 from trialside.enrolments.models import Enrolment
 from trialside.errors import ConflictError, IdConflictError, NotFoundError
-from trialside.notifications.service import NewNotification, send_notifications
+from trialside.notifications.service import NewNotification
 from trialside.reminders.schedule import get_next_reminder_time
 from trialside.studies.access import is_managed_by
 from trialside.studies.models import Study
@@ -54,8 +55,8 @@ class Booking:
 async def lock_owner(
     db_session: AsyncSession, *, coordinator: Caller, study_id: UUID, participant_id: UUID
 ) -> BookableOwner:
-    connection = await db_session.connection()
-    result = await connection.execute(
+    result = await execute_statement(
+        db_session,
         LOCK_OWNER,
         {"study_id": study_id, "participant_id": participant_id, "coordinator_id": coordinator.id},
     )
@@ -63,7 +64,7 @@ async def lock_owner(
     if row is None:
         raise NotFoundError(f"No participant_id={participant_id} in study_id={study_id}")
     check_enrolment_active(row.enrolment_status)
-    return BookableOwner.model_validate(row)
+    return BookableOwner.from_row(row)
 
 
 def build_visit(
@@ -105,7 +106,41 @@ async def get_existing_visit(db_session: AsyncSession, visit: VisitRecord) -> Vi
     row = result.first()
     if row is None:
         raise IdConflictError(f"Another visit has id={visit.id}")
-    return VisitRecord.model_validate(row)
+    return VisitRecord.from_row(row)
+
+
+def build_creation_notification(visit: VisitRecord) -> NewNotification:
+    texts = [instruction.text for instruction in visit.instructions]
+    details = describe_visit(visit, "created", instruction_texts=texts)
+    return NewNotification(visit, details, visit_id=visit.id)
+
+
+async def record_bookings(
+    db_session: AsyncSession,
+    *,
+    coordinator: Caller,
+    owner: BookableOwner,
+    bookings: Sequence[Booking],
+    now: datetime,
+) -> None:
+    if owner.visit_count + len(bookings) > MAX_VISITS_PER_ENROLMENT:
+        message = f"An enrolment has at most {MAX_VISITS_PER_ENROLMENT} visits"
+        raise ConflictError(message, code="limit_reached")
+    audit_rows = [
+        writes.build_visit_audit_row(
+            booking.visit,
+            "create",
+            actor=coordinator,
+            now=now,
+            new_values=writes.get_content(booking.visit),
+            reason=booking.reason,
+        )
+        for booking in bookings
+    ]
+    notifications = [build_creation_notification(booking.visit) for booking in bookings]
+    await writes.record_change(
+        db_session, owner, audit_rows=audit_rows, notifications=notifications, now=now
+    )
 
 
 async def book_visits(
@@ -117,39 +152,20 @@ async def book_visits(
     now: datetime,
 ) -> list[VisitRecord]:
     """Save the visits with a notification each and one push. An existing id is returned as is."""
-    visits, notifications = [], []
-    for booking in bookings:
-        visit = booking.visit
+    visits = [booking.visit for booking in bookings]
+    for document_id in {visit.directions_doc_id for visit in visits}:
         await check_directions_document(
-            db_session,
-            visit.directions_doc_id,
-            study_id=visit.study_id,
-            enrolment_id=visit.enrolment_id,
+            db_session, document_id, study_id=owner.study_id, enrolment_id=owner.enrolment_id
         )
-        if not await writes.insert_visit(db_session, visit):
-            visits.append(await get_existing_visit(db_session, visit))
-            continue
-        visits.append(visit)
-        texts = [instruction.text for instruction in visit.instructions]
-        details = describe_visit(visit, "created", instruction_texts=texts)
-        notifications.append(NewNotification(owner, details, visit_id=visit.id))
-        await writes.audit_visit(
-            db_session,
-            visit,
-            "create",
-            actor=coordinator,
-            now=now,
-            new_values=writes.get_content(visit),
-            reason=booking.reason,
+    new_ids = await writes.insert_visits(db_session, visits)
+    if new_bookings := [booking for booking in bookings if booking.visit.id in new_ids]:
+        await record_bookings(
+            db_session, coordinator=coordinator, owner=owner, bookings=new_bookings, now=now
         )
-    if not notifications:
-        return visits
-    if owner.visit_count + len(notifications) > MAX_VISITS_PER_ENROLMENT:
-        message = f"An enrolment has at most {MAX_VISITS_PER_ENROLMENT} visits"
-        raise ConflictError(message, code="limit_reached")
-    await send_notifications(db_session, notifications, now=now)
-    await writes.publish_visit_change(db_session, owner)
-    return visits
+    return [
+        visit if visit.id in new_ids else await get_existing_visit(db_session, visit)
+        for visit in visits
+    ]
 
 
 async def create_visit(

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
+from trialside.database import execute_statement
 from trialside.enrolments.models import Enrolment
 from trialside.errors import NotFoundError
 from trialside.notifications.service import RECIPIENT_COLUMNS
@@ -69,26 +70,17 @@ LOCK_VISIT = {
     role: statement.with_for_update(of=[Enrolment, Visit], key_share=True)
     for role, statement in SELECT_VISIT.items()
 }
-SELECT_PLAN = SELECT_VISIBLE_RECORDS["participant"].order_by(Visit.starts_at, Visit.id)
 
 
 async def get_visit(
     db_session: AsyncSession, *, caller: Caller, visit_id: UUID, lock: bool = False
 ) -> VisitRecord:
     statement = (LOCK_VISIT if lock else SELECT_VISIT)[caller.role]
-    connection = await db_session.connection()
-    result = await connection.execute(statement, {"caller_id": caller.id, "visit_id": visit_id})
-    row = result.first()
+    parameters = {"caller_id": caller.id, "visit_id": visit_id}
+    row = (await execute_statement(db_session, statement, parameters)).first()
     if row is None:
         raise NotFoundError(f"No visit with visit_id={visit_id}")
-    return VisitRecord.model_validate(row)
-
-
-async def list_participant_visits(
-    db_session: AsyncSession, *, participant_id: UUID
-) -> Page[VisitRead]:
-    rows = await db_session.execute(SELECT_PLAN, {"caller_id": participant_id})
-    return Page(items=[VisitRead.model_validate(row) for row in rows])
+    return VisitRecord.from_row(row)
 
 
 async def list_study_visits(
@@ -115,4 +107,4 @@ async def list_study_visits(
         page=page,
         is_descending=is_descending,
     )
-    return Page(items=[VisitRead.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[VisitRead.from_row(row) for row in rows], next_cursor=next_cursor)

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
@@ -34,11 +34,11 @@ class InstructionInput(InstructionContent):
     id: UUID | None = None
 
 
-def reject_duplicate_ids(instructions: list[InstructionInput]) -> list[InstructionInput]:
-    ids = [instruction.id for instruction in instructions if instruction.id]
+def reject_duplicate_ids(items: list[Any]) -> list[Any]:
+    ids = [item.id for item in items if item.id]
     if len(ids) != len(set(ids)):
-        raise ValueError("Instruction ids must be unique")
-    return instructions
+        raise ValueError("Each item must have a distinct id")
+    return items
 
 
 InstructionInputs = Annotated[

@@ -13,7 +13,6 @@ from trialside.notifications.schemas import NotificationDetails
 from trialside.notifications.service import (
     NewNotification,
     redact_notifications,
-    send_notifications,
 )
 from trialside.reminders.schedule import get_next_reminder_time
 from trialside.reminders.service import record_overdue_reminders
@@ -51,12 +50,16 @@ async def apply_values(
     updated = await writes.update_visit_row(db_session, visit, **new_values, **state)
 
     await record_overdue_reminders(db_session, old_visit=visit, new_visit=updated, now=now)
-    if details is not None:
-        notification = NewNotification(updated, details, visit_id=visit.id)
-        await send_notifications(db_session, [notification], now=now)
     change = {"old_values": old_values, "new_values": new_values, "reason": reason}
-    await writes.audit_visit(db_session, updated, "update", actor=actor, now=now, **change)
-    await writes.publish_visit_change(db_session, updated)
+    await writes.record_change(
+        db_session,
+        updated,
+        audit_rows=[
+            writes.build_visit_audit_row(updated, "update", actor=actor, now=now, **change)
+        ],
+        notifications=[NewNotification(updated, details, visit_id=visit.id)] if details else [],
+        now=now,
+    )
     return updated
 
 
@@ -91,7 +94,7 @@ async def cancel_future_visits(
         .order_by(Visit.starts_at)
         .with_for_update(of=Visit, key_share=True)
     )
-    for visit in map(VisitRecord.model_validate, rows.all()):
+    for visit in map(VisitRecord.from_row, rows.all()):
         await apply_values(
             db_session, visit, {"status": "cancelled"}, actor=actor, reason=reason, now=now
         )
@@ -114,14 +117,13 @@ async def void_visit(
     correction = NotificationDetails(
         event="voided", starts_at=visit.starts_at, study_timezone=visit.study_timezone
     )
-    await send_notifications(db_session, [NewNotification(visit, correction)], now=now)
-    await writes.audit_visit(
+    change = {"old_values": writes.get_content(visit), "reason": reason}
+    await writes.record_change(
         db_session,
         visit,
-        "void",
-        actor=coordinator,
+        audit_rows=[
+            writes.build_visit_audit_row(visit, "void", actor=coordinator, now=now, **change)
+        ],
+        notifications=[NewNotification(visit, correction)],
         now=now,
-        old_values=writes.get_content(visit),
-        reason=reason,
     )
-    await writes.publish_visit_change(db_session, visit)
