@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '../../theme';
+import CardGroup from './CardGroup';
 import Dialog from './Dialog';
 import HeaderButton from './HeaderButton';
 import ListRow from './ListRow';
@@ -19,7 +18,7 @@ export const ActionSheet = ({ actions, ...dialogProps }) => {
 
   return (
     <Dialog {...dialogProps}>
-      <View style={styles.rows}>
+      <CardGroup>
         {actions.map(({ label, onPress, ...rowProps }) => (
           <ListRow
             {...rowProps}
@@ -27,10 +26,9 @@ export const ActionSheet = ({ actions, ...dialogProps }) => {
             title={label}
             hasChevron={false}
             onPress={() => runAction(onPress)}
-            style={styles.row}
           />
         ))}
-      </View>
+      </CardGroup>
     </Dialog>
   );
 };
@@ -56,10 +54,5 @@ const ActionMenu = ({ title, label, actions }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -sizes.cardPadding },
-  row: { paddingVertical: 6 },
-});
 
 export default ActionMenu;

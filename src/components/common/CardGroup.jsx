@@ -1,11 +1,9 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider as PaperDivider } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 
 import { sizes, spacing } from '../../theme';
 import Card from './Card';
-
-export const Divider = ({ style }) => <PaperDivider bold style={style} />;
 
 /** Padded custom content inside a CardGroup. */
 export const CardSection = ({ style, ...viewProps }) => (
@@ -17,7 +15,7 @@ const CardGroup = ({ children, style, ...viewProps }) => (
   <Card {...viewProps} style={[styles.group, style]}>
     {Children.toArray(children).map((child, index) => (
       <Fragment key={child.key}>
-        {index > 0 && <Divider style={styles.divider} />}
+        {index > 0 && <Divider bold style={styles.divider} />}
         {child}
       </Fragment>
     ))}

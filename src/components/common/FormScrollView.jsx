@@ -36,7 +36,6 @@ const FormScrollView = scrollViewProps => {
 
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       ref={scrollViewRef}

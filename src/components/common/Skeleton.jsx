@@ -5,11 +5,7 @@ import { radii, sizes, spacing, useTheme } from '../../theme';
 import Card from './Card';
 import Stack from './Stack';
 
-export const SkeletonBlock = ({
-  width,
-  height = 14,
-  borderRadius = radii.field,
-}) => (
+const SkeletonBlock = ({ width, height = 14, borderRadius = radii.field }) => (
   <View
     style={{
       width,

@@ -49,7 +49,6 @@ export const useListProps = (options = {}) => ({
   keyboardShouldPersistTaps: 'handled',
   // FlashList otherwise anchors the scroll position, hiding rows added on top.
   maintainVisibleContentPosition: { disabled: true },
-  tabIndex: 0,
 });
 
 const styles = StyleSheet.create({ separator: { height: spacing.md } });
