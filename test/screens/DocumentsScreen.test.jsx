@@ -10,6 +10,9 @@ import { renderApp } from '../support/renderApp';
 const CONSENT_ROW = /^Informed consent form, /;
 const PNG_FILE = { name: 'map.png', bytes: Uint8Array.of(0x89, 80, 78, 71) };
 
+const waitForSavedCount = count =>
+  waitFor(() => expect(screen.queryAllByLabelText(/, Saved on this phone$/)).toHaveLength(count));
+
 const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
   const scenario = createEnrolledParticipant();
   const { api, coordinator, user, enrolment } = scenario;
@@ -22,7 +25,7 @@ const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
   });
   const app = await renderApp({ api, user });
   await pressByRole('tab', 'Documents');
-  await screen.findByText('0 of 2 saved on this phone');
+  await screen.findByRole('button', { name: CONSENT_ROW });
   const team = api.actAs(coordinator);
   return {
     ...scenario,
@@ -41,7 +44,7 @@ const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
 const openWithOutdatedCopy = async () => {
   const app = await openDocuments();
   await pressByRole('button', 'Save all for offline');
-  await screen.findByText('2 of 2 saved on this phone');
+  await waitForSavedCount(2);
   app.addVersion();
   await screen.findByText('New version available');
   return app;
@@ -138,11 +141,11 @@ test('Save all continues past a failure, which its row can retry', async () => {
   files.failNextDownload();
   await pressByRole('button', 'Save all for offline');
   await screen.findByText('Some documents were not saved');
-  await screen.findByText('1 of 2 saved on this phone');
+  await waitForSavedCount(1);
 
   await pressByRole('button', 'Try again');
 
-  await screen.findByText('2 of 2 saved on this phone');
+  await waitForSavedCount(2);
   expect(getOpenedCount()).toBe(0);
 });
 
