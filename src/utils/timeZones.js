@@ -5,7 +5,8 @@
  * An instant is a Date, epoch milliseconds or an ISO string with an offset.
  * A date is 'YYYY-MM-DD' and a time is 'HH:mm', both without a zone.
  */
-import { tz, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
 export const MINUTE_MS = 60 * 1000;
@@ -79,7 +80,7 @@ export const formatWallClock = (
   { date = '2000-01-01', time = '12:00' },
   pattern,
   locale,
-) => format(parseAsUtc({ date, time }), pattern, { in: tz('UTC'), locale });
+) => format(parseAsUtc({ date, time }), pattern, { in: utc, locale });
 
 /** Returns 'New York' for timeZone 'America/New_York'. */
 export const getZoneCity = timeZone =>

@@ -75,5 +75,5 @@ test('shows the trial card offline', async () => {
 
   expect(await screen.findByText('I am in a clinical trial')).toBeOnTheScreen();
   expect(screen.getByText('P-001')).toBeOnTheScreen();
-  expect(screen.getByText('+12125550199')).toBeOnTheScreen();
+  expect(screen.getByText('+1 212 555 0199')).toBeOnTheScreen();
 });

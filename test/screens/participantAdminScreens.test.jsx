@@ -91,7 +91,7 @@ describe('Add participant', () => {
     );
 
     expect(await screen.findByText(/is waiting to be sent/)).toBeOnTheScreen();
-    expect(screen.getByText('+12125550188')).toBeOnTheScreen();
+    expect(screen.getByText('+1 212 555 0188')).toBeOnTheScreen();
   });
 
   test('needs a phone number to text the code', async () => {
@@ -191,7 +191,7 @@ describe("an active participant's page", () => {
 
     await submitForm({ 'Mobile number': '+1 212 555 0188' }, 'Save');
 
-    expect(await screen.findByText('+12125550188')).toBeOnTheScreen();
+    expect(await screen.findByText('+1 212 555 0188')).toBeOnTheScreen();
   });
 
   test('opens the Visit Editor with the participant chosen', async () => {

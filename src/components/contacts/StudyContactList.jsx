@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { formatPhone } from '../../utils/phones';
 import { CardGroup, ListRow, Notice } from '../common';
 
 const StudyContactList = ({ study }) => {
@@ -42,7 +43,7 @@ const StudyContactList = ({ study }) => {
           icon={icon}
           tone={tone}
           title={t(`contacts.${key}`)}
-          subtitle={value}
+          subtitle={key === 'email' ? value : formatPhone(value)}
           onPress={() => open(value)}
         />
       ))}

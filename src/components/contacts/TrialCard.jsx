@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { formatPhone } from '../../utils/phones';
 import { Button, HeroCard, HeroPanel, Icon, Stack, Text } from '../common';
 
 const TrialCard = ({ displayName, enrolment }) => {
@@ -9,13 +10,14 @@ const TrialCard = ({ displayName, enrolment }) => {
   const { callPhone } = useOpenLink();
   const { study, participantNumber } = enrolment;
   const phone = study.emergencyPhone ?? study.contactPhone;
+  const phoneText = phone && formatPhone(phone);
 
   const facts = Object.entries({
     name: displayName,
     study: study.name,
     sponsorRef: study.sponsorRef,
     participantNumber,
-    [study.emergencyPhone ? 'emergencyNumber' : 'teamNumber']: phone,
+    [study.emergencyPhone ? 'emergencyNumber' : 'teamNumber']: phoneText,
   }).filter(([, value]) => value);
 
   return (
@@ -44,7 +46,7 @@ const TrialCard = ({ displayName, enrolment }) => {
         <Button
           variant="tonal"
           icon="call-outline"
-          label={t('contacts.callNumber', { phone })}
+          label={t('contacts.callNumber', { phone: phoneText })}
           onPress={() => callPhone(phone)}
         />
       )}

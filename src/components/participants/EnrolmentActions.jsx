@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { formatPhone } from '../../utils/phones';
 import { CardGroup, ListRow } from '../common';
 
 /** @param {Function} props.onOpenDialog Called with 'phone' or 'reissue'. */
@@ -36,7 +37,7 @@ const EnrolmentActions = ({ enrolment, onOpenDialog }) => {
         <ListRow
           icon="call-outline"
           title={t('coordinator.phone.call')}
-          subtitle={phone}
+          subtitle={formatPhone(phone)}
           onPress={() => callPhone(phone)}
         />
       ) : (

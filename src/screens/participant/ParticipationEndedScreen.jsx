@@ -9,6 +9,7 @@ import {
 import SettingsButton from '../../components/settings/SettingsButton';
 import { useMe } from '../../hooks/useMe';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { formatPhone } from '../../utils/phones';
 
 // A participant who enrolled again has several enrolments in one study.
 const getDistinctStudies = enrolments => [
@@ -37,7 +38,7 @@ const ParticipationEndedScreen = ({ navigation }) => {
               icon="call-outline"
               tone="primary"
               title={t('plan.endedCall', { study: study.name })}
-              subtitle={study.contactPhone}
+              subtitle={formatPhone(study.contactPhone)}
               onPress={() => callPhone(study.contactPhone)}
             />
           ))}
