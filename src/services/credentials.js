@@ -7,8 +7,9 @@ export const removeCredentials = ({ secureStorage }) =>
   secureStorage.removeItem(STORAGE_KEY);
 
 /**
- * Returns the stored {accessToken, userId, role}, or null. The iOS keychain
- * survives an uninstall, so credentials without the marker file are discarded.
+ * Returns {accessToken, userId, role} during a session, {userId, role, endReason}
+ * during its clean-up, {endReason} after an expiry, and otherwise null. The iOS
+ * keychain survives an uninstall, so a value without the marker file is discarded.
  */
 export const loadCredentials = async platform => {
   const { files, secureStorage } = platform;

@@ -33,20 +33,38 @@ const createSessionStore = platform => {
   const localeStore = getLocaleStore(platform);
   let pendingDeletion = null;
 
+  const cleanUpAccount = async (account, reason) => {
+    const { userId, role } = account;
+    // The token goes first: if the process is killed, restore resumes the clean-up.
+    await saveCredentials(platform, { userId, role, endReason: reason }).catch(
+      error => logError('saveCredentials', error),
+    );
+    await closeAccount({ platform, account, reason });
+    if (reason === 'deleted') {
+      await deleteDiary({ platform, userId });
+      await removeDeviceDatabase({ platform, userId });
+    }
+    // An expiry in a background task must still be explained at the next launch.
+    await (reason === 'expired'
+      ? saveCredentials(platform, { endReason: reason })
+      : removeCredentials(platform));
+  };
+
+  const resumeCleanUp = async ({ endReason, ...credentials }) => {
+    const account = await openAccount({ platform, credentials });
+    account.isClosed = true;
+    await cleanUpAccount(account, endReason);
+  };
+
   const endSession = (account, reason) => {
     if (account.isClosed) {
       return Promise.resolve();
     }
     account.isClosed = true;
     store.setState({ status: 'signedOut', account: null, endReason: reason });
-    return enqueue(async () => {
-      await closeAccount({ platform, account, reason });
-      await removeCredentials(platform);
-      if (reason === 'deleted') {
-        await deleteDiary({ platform, userId: account.userId });
-        await removeDeviceDatabase({ platform, userId: account.userId });
-      }
-    }).catch(error => logError('endSession', error));
+    return enqueue(() => cleanUpAccount(account, reason)).catch(error =>
+      logError('endSession', error),
+    );
   };
 
   // Deletion revokes the socket before its response arrives, which is no expiry.
@@ -85,10 +103,14 @@ const createSessionStore = platform => {
       await platform.files.prepareDirectories();
       await localeStore.restore();
       const credentials = await loadCredentials(platform);
-      if (credentials) {
+      if (credentials?.accessToken) {
         await activateAccount(credentials);
-      } else {
-        store.setState({ status: 'signedOut' });
+        return;
+      }
+      const endReason = credentials?.endReason ?? null;
+      store.setState({ status: 'signedOut', endReason });
+      if (credentials?.userId) {
+        await resumeCleanUp(credentials);
       }
     });
 
@@ -125,7 +147,7 @@ const createSessionStore = platform => {
   const resetDeviceDatabase = async () => {
     await enqueueStorageTask(async () => {
       const credentials = await loadCredentials(platform);
-      if (credentials) {
+      if (credentials?.userId) {
         await removeDeviceDatabase({ platform, userId: credentials.userId });
       }
     });

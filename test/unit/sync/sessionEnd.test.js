@@ -131,3 +131,39 @@ test('a background sync makes no request while signed out', async () => {
 
   expect(study.api.requests).toHaveLength(requestCount);
 });
+
+test('the launch after a 401 in a headless sync still reports the expiry', async () => {
+  study.api.revokeSessions(study.participant);
+  await phone.sync();
+  phone = await phone.relaunch();
+
+  await phone.session.restore();
+
+  expect(phone.session.getState()).toMatchObject({
+    status: 'signedOut',
+    endReason: 'expired',
+  });
+});
+
+describe('after the process is killed during the clean-up of a sign-out', () => {
+  beforeEach(async () => {
+    study.api.hold('POST /auth/sign-out');
+    await new Promise(resolve => {
+      jest
+        .spyOn(phone.platform.notifications, 'cancelAll')
+        .mockImplementation(() => new Promise(() => resolve()));
+      phone.session.signOut();
+    });
+    phone = await phone.relaunch();
+    await phone.session.restore();
+  });
+
+  test('the next launch is signed out', () => {
+    expect(phone.session.getState().status).toBe('signedOut');
+  });
+
+  test('the next launch removes the triggers and future events', () => {
+    expect(phone.getTriggers()).toEqual([]);
+    expect(phone.getEvents()).toHaveLength(1);
+  });
+});
