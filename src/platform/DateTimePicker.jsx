@@ -17,7 +17,9 @@ const DateTimePicker = ({ minimumDate, maximumDate, onConfirm, ...props }) => {
   // day, and iOS displays a clamped initial value without reporting it.
   const confirmValue = value => onConfirm(clampToBounds(value, bounds));
 
-  return <Picker {...props} {...bounds} onConfirm={confirmValue} />;
+  return (
+    <Picker key={props.mode} {...props} {...bounds} onConfirm={confirmValue} />
+  );
 };
 
 export default DateTimePicker;

@@ -18,12 +18,18 @@ const IosPickerSheet = ({
   const { mode } = pickerOptions;
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
-  // Keyed by mode: a caller can switch from date to time without unmounting.
-  const [selections, setSelections] = useState({});
-  const value = selections[mode] ?? pickerOptions.value;
+  const [value, setValue] = useState(pickerOptions.value);
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
+  // onConfirm can open a dialog, which iOS presents only once this modal is dismissed.
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      animationType="fade"
+      visible={!isConfirmed}
+      onDismiss={() => onConfirm(value)}
+      onRequestClose={onDismiss}
+    >
       <Pressable
         accessible={false}
         onPress={onDismiss}
@@ -46,14 +52,14 @@ const IosPickerSheet = ({
             accentColor={colors.primary}
             themeVariant={dark ? 'dark' : 'light'}
             onValueChange={(event, date) =>
-              setSelections({ [mode]: toWallClockValue(mode, date) })
+              setValue(toWallClockValue(mode, date))
             }
             style={styles.picker}
           />
           <Button
             mode="contained"
             contentStyle={styles.button}
-            onPress={() => onConfirm(value)}
+            onPress={() => setIsConfirmed(true)}
           >
             {confirmLabel}
           </Button>

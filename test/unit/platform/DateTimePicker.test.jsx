@@ -2,7 +2,7 @@ import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import DateTimePicker from '../../../src/platform/DateTimePicker';
 
@@ -106,6 +106,10 @@ describe('on iOS', () => {
     );
   const pressButton = name =>
     userEvent.press(screen.getByRole('button', { name }));
+  const confirmSelection = async () => {
+    await pressButton('Done');
+    screen.UNSAFE_getByType(Modal).props.onDismiss();
+  };
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'ios');
@@ -115,15 +119,24 @@ describe('on iOS', () => {
     render(<Picker />);
 
     selectInstant('2027-03-28T12:00:00Z');
-    await pressButton('Done');
+    await confirmSelection();
 
     expect(onConfirm.mock.calls).toEqual([['2027-03-28']]);
+  });
+
+  test('does not confirm before the modal is dismissed', async () => {
+    render(<Picker />);
+
+    await pressButton('Done');
+
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+    expect(onConfirm).not.toHaveBeenCalled();
   });
 
   test('confirms the displayed bound when value is before minimumDate', async () => {
     render(<Picker minimumDate="2027-04-01" />);
 
-    await pressButton('Done');
+    await confirmSelection();
 
     expect(onConfirm).toHaveBeenCalledWith('2027-04-01');
   });
@@ -143,7 +156,7 @@ describe('on iOS', () => {
     selectInstant('2027-03-28T12:00:00Z');
 
     screen.rerender(<Picker mode="time" value="09:00" />);
-    await pressButton('Done');
+    await confirmSelection();
 
     expect(onConfirm).toHaveBeenCalledWith('09:00');
   });
