@@ -5,15 +5,13 @@ import CardGroup from './CardGroup';
 import Dialog from './Dialog';
 import HeaderButton from './HeaderButton';
 import ListRow from './ListRow';
-
-// iOS refuses to present a modal until the previous one is dismissed.
-const DISMISSAL_DELAY_MS = 80;
+import { runAfterDismissal } from './runAfterDismissal';
 
 /** `actions` is a list of `{label, icon, onPress, isDestructive, disabled}`. */
 export const ActionSheet = ({ actions, ...dialogProps }) => {
   const runAction = onPress => {
     dialogProps.onDismiss();
-    setTimeout(onPress, DISMISSAL_DELAY_MS);
+    runAfterDismissal(onPress);
   };
 
   return (

@@ -36,6 +36,7 @@ export { default as OfflineBanner } from './OfflineBanner';
 export { default as PickerButton } from './PickerButton';
 export { default as ProgressBar, SegmentBar } from './ProgressBar';
 export { default as ReasonDialog } from './ReasonDialog';
+export { runAfterDismissal } from './runAfterDismissal';
 export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as SectionHeader } from './SectionHeader';
