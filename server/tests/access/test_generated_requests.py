@@ -77,9 +77,10 @@ def test_no_request_causes_a_server_error(route, database, coordinator, particip
     )
     @given(st.one_of(strategies))
     def check_case(case):
-        # Random ids, stale versions and rate limits would stop most requests before the service.
+        # Random ids, versions and zones, and rate limits, would stop most requests early.
         database.execute(delete(RateLimitCounter))
-        replacements = {**existing_ids, "version": read_version(database, record_ids)}
+        version = read_version(database, record_ids)
+        replacements = {**existing_ids, "version": version, "timezone": "Europe/Berlin"}
         case.path_parameters = replace_fields(case.path_parameters, path_parameters)
         case.query = replace_fields(case.query, replacements)
         case.body = replace_fields(case.body, replacements)
