@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { matchesSearchQuery } from './searchText';
 
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
@@ -54,6 +55,18 @@ export const describeOpenings = document => {
     ? i18n.t(`documents.admin.${openedCount > 0 ? 'opened' : 'notOpened'}`)
     : i18n.t('documents.admin.openedBy', { openedCount, audienceCount });
 };
+
+export const searchDocuments = (documents, query) =>
+  documents.filter(document =>
+    matchesSearchQuery(
+      [
+        document.title,
+        getCategoryLabel(document.category),
+        describeAudience(document),
+      ].join(' '),
+      query,
+    ),
+  );
 
 export const isCopyCurrent = (copy, document) =>
   copy?.version === document.version;

@@ -67,6 +67,23 @@ const chooseMenuAction = async name => {
   await pressByRole('button', name);
 };
 
+test("search finds a participant's documents by name", async () => {
+  const scenario = createEnrolledParticipant();
+  scenario.api.addDocument();
+  scenario.api.addDocument({
+    title: 'Letter',
+    enrolmentId: scenario.enrolment.id,
+  });
+  await openDocumentsAdmin(scenario);
+
+  await userEvent.paste(await screen.findByLabelText(/^Search by/), 'LÓPEZ');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Informed consent form')).toBeNull(),
+  );
+  expect(screen.getByText('Letter')).toBeOnTheScreen();
+});
+
 describe('upload', () => {
   test('lists the document under the title suggested by its file name', async () => {
     await fillUploadForm();

@@ -7,6 +7,7 @@ const {
   failRoute,
   holdRoute,
   relaunchApp,
+  reopenApp,
   setOffline,
 } = require('../support/e2e');
 const { getButton } = require('../support/e2e/account');
@@ -25,7 +26,8 @@ const {
 } = require('../support/e2e/documents');
 
 const CONSENT = 'Informed consent form';
-const INFORMATION = 'About the HEART-2 study';
+const INFORMATION =
+  'About the HEART-2 study and what taking part will mean for you';
 const DIRECTIONS = 'Finding Riverside Clinic';
 const PARKING = 'Imaging Centre parking';
 const EXPENSES = 'Travel expenses form';
@@ -73,14 +75,14 @@ const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
   ).toBeVisible();
   await captureState(page, `${area}/loading`);
 
-  const restoreList = await failRoute(page, 'GET /documents', { status: 403 });
+  const restoreList = await failRoute(page, 'GET /documents');
   releaseList();
   await relaunchApp(page);
   await openTab(page);
   await captureWithText(page, 'Try again', `${area}/error`);
 
   await restoreList();
-  await getButton(page, 'Try again').click();
+  await reopenApp(page);
   await captureWithText(page, 'No documents yet', `${area}/empty`);
 };
 
@@ -125,7 +127,7 @@ test('Documents', async ({ factories, openPhone }) => {
   await createVersion(scenario.coordinator, information, createPdfFile('New'));
   await expect(page.getByText('New version available')).toBeVisible();
   await setOffline(page, true);
-  await captureWithText(page, 'Offline', 'documents/offline');
+  await captureWithText(page, /last updated/, 'documents/offline');
   await getDocumentRow(page, INFORMATION).click();
   await captureWithText(page, 'Page 1 of 3', 'document-viewer/outdated');
   await goBack(page);
@@ -165,6 +167,9 @@ test('Documents Admin', async ({ factories, openPhone }) => {
   const page = await openPhone({ user: coordinator });
   await openDocumentsAdmin(page);
   await captureWithText(page, 'Opened by 1 of 2', 'documents-admin/content');
+  await page.getByLabel('Search by title').fill('insurance');
+  await captureWithText(page, 'No matching', 'documents-admin/no-results');
+  await page.getByLabel('Search by title').fill('');
 
   await getDocumentRow(page, INFORMATION).click();
   await captureWithText(page, 'about.pdf', 'documents-admin/detail');
@@ -181,7 +186,7 @@ test('Documents Admin', async ({ factories, openPhone }) => {
   await captureWithText(page, 'cannot be undone', 'documents-admin/remove');
   await getButton(page, 'Cancel').click();
   await setOffline(page, true);
-  await captureWithText(page, 'Offline', 'documents-admin/detail-offline');
+  await captureWithText(page, /last updated/, 'documents-admin/detail-offline');
 });
 
 test('Upload', async ({ factories, openPhone }) => {

@@ -70,6 +70,17 @@ def test_withdrawn_participants_leave_the_audience(coordinator, participant, doc
     assert get_counts(coordinator, document) == (0, 0)
 
 
+def test_a_personal_document_counts_its_active_addressee(
+    coordinator, participant, personal_document
+):
+    post_opening(participant, personal_document)
+    assert get_counts(coordinator, personal_document) == (1, 1)
+
+    withdraw_participant(coordinator, participant)
+
+    assert get_counts(coordinator, personal_document) == (0, 0)
+
+
 def test_a_personal_document_has_one_member(coordinator, other_participant, personal_document):
     assert get_error(post_opening(other_participant, personal_document)) == (404, "not_found")
     assert get_opening_times(coordinator, personal_document) == {"H2-021": None}

@@ -3,14 +3,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
 from trialside.database import insert_if_absent
 from trialside.documents import queries
-from trialside.documents.models import Document, DocumentOpening, DocumentVersion
+from trialside.documents.models import Document, DocumentOpening
 from trialside.documents.schemas import AudienceMember, OpeningCreate
 from trialside.enrolments.models import Enrolment
 from trialside.errors import NotFoundError
@@ -56,7 +56,16 @@ async def record_opening(
 async def list_audience(
     db_session: AsyncSession, *, coordinator: Caller, document_id: UUID, page: PageRequest
 ) -> Page[AudienceMember]:
-    await queries.get_document(db_session, caller=coordinator, document_id=document_id)
+    document = await queries.get_visible_row(
+        db_session, caller=coordinator, document_id=document_id
+    )
+    version = await queries.get_version(
+        db_session, document_id=document_id, version=document.version
+    )
+    is_own_opening = and_(
+        DocumentOpening.version_id == version.id, DocumentOpening.enrolment_id == Enrolment.id
+    )
+    # With study_id as a constant, the index on (study_id, participant_number) gives the order.
     statement = (
         select(
             Enrolment.id.label("enrolment_id"),
@@ -64,13 +73,13 @@ async def list_audience(
             User.display_name.label("participant_name"),
             DocumentOpening.opened_at,
         )
-        .join_from(Document, DocumentVersion, queries.IS_CURRENT_VERSION)
-        .join(Enrolment, queries.IS_IN_AUDIENCE)
-        .join(User, User.id == Enrolment.participant_id)
-        .outerjoin(DocumentOpening, queries.IS_MEMBER_OPENING)
-        .where(Document.id == document_id)
+        .join_from(Enrolment, User)
+        .outerjoin(DocumentOpening, is_own_opening)
+        .where(Enrolment.study_id == document.study_id, queries.IS_ACTIVE)
     )
+    if document.enrolment_id is not None:
+        statement = statement.where(Enrolment.id == document.enrolment_id)
     rows, next_cursor = await fetch_page(
         db_session, statement, sort_key=[Enrolment.participant_number], page=page
     )
-    return Page(items=[AudienceMember.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[AudienceMember.from_row(row) for row in rows], next_cursor=next_cursor)

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -20,15 +20,30 @@ Addressee = aliased(Enrolment)
 IS_CURRENT_VERSION = and_(
     DocumentVersion.document_id == Document.id, DocumentVersion.version == Document.version
 )
+IS_ACTIVE = Enrolment.status == "active"
 IS_IN_AUDIENCE = and_(
     Enrolment.study_id == Document.study_id,
-    Enrolment.status == "active",
+    IS_ACTIVE,
     or_(Document.enrolment_id.is_(None), Document.enrolment_id == Enrolment.id),
 )
-IS_MEMBER_OPENING = and_(
-    DocumentOpening.version_id == DocumentVersion.id, DocumentOpening.enrolment_id == Enrolment.id
+# CASE spares each personal document a scan of its study's enrolments.
+AUDIENCE_COUNT = case(
+    (
+        Document.enrolment_id.is_(None),
+        select(func.count())
+        .where(Enrolment.study_id == Document.study_id, IS_ACTIVE)
+        .correlate(Document)
+        .scalar_subquery(),
+    ),
+    (Addressee.status == "active", 1),
+    else_=0,
 )
-COUNT_AUDIENCE = select(func.count()).where(IS_IN_AUDIENCE).correlate(Document, DocumentVersion)
+OPENED_COUNT = (
+    select(func.count())
+    .join_from(DocumentOpening, Enrolment)
+    .where(DocumentOpening.version_id == DocumentVersion.id, IS_ACTIVE)
+    .correlate(DocumentVersion)
+)
 
 
 def is_visible_to(caller: Caller) -> ColumnElement[bool]:
@@ -58,8 +73,7 @@ def select_documents(caller: Caller) -> Select[*tuple[Any, ...]]:
     if caller.role == "participant":
         return statement
     return statement.add_columns(
-        COUNT_AUDIENCE.label("audience_count"),
-        COUNT_AUDIENCE.where(IS_MEMBER_OPENING).label("opened_count"),
+        AUDIENCE_COUNT.label("audience_count"), OPENED_COUNT.label("opened_count")
     )
 
 
@@ -69,7 +83,7 @@ async def list_documents(
     statement = select_documents(caller).order_by(DocumentVersion.uploaded_at.desc(), Document.id)
     if study_id is not None:
         statement = statement.where(Document.study_id == study_id)
-    return [DocumentRead.model_validate(row) for row in await db_session.execute(statement)]
+    return [DocumentRead.from_row(row) for row in await db_session.execute(statement)]
 
 
 async def get_document(
@@ -80,25 +94,34 @@ async def get_document(
     row = result.first()
     if row is None:
         raise NotFoundError(f"No document with document_id={document_id}")
-    return DocumentRead.model_validate(row)
+    return DocumentRead.from_row(row)
+
+
+async def get_visible_row(
+    db_session: AsyncSession, *, caller: Caller, document_id: UUID, lock: bool = False
+) -> Document:
+    """Check access without the joins and counts of get_document."""
+    statement = select(Document).where(Document.id == document_id, is_visible_to(caller))
+    if lock:
+        statement = statement.with_for_update(of=Document, key_share=True)
+    row = await db_session.scalar(statement)
+    if row is None:
+        raise NotFoundError(f"No document with document_id={document_id}")
+    return row
 
 
 async def lock_document(
     db_session: AsyncSession, *, coordinator: Caller, document_id: UUID
 ) -> DocumentRead:
     # A separate statement, so that the read after it sees a version that committed meanwhile.
-    await db_session.execute(
-        select(Document.id)
-        .where(Document.id == document_id, is_visible_to(coordinator))
-        .with_for_update(of=Document, key_share=True)
-    )
+    await get_visible_row(db_session, caller=coordinator, document_id=document_id, lock=True)
     return await get_document(db_session, caller=coordinator, document_id=document_id)
 
 
 async def list_versions(
     db_session: AsyncSession, *, coordinator: Caller, document_id: UUID
 ) -> list[DocumentVersion]:
-    await get_document(db_session, caller=coordinator, document_id=document_id)
+    await get_visible_row(db_session, caller=coordinator, document_id=document_id)
     statement = select(DocumentVersion).where(DocumentVersion.document_id == document_id)
     return list(await db_session.scalars(statement.order_by(DocumentVersion.version.desc())))
 
@@ -119,7 +142,7 @@ async def get_downloadable_version(
     db_session: AsyncSession, *, caller: Caller, document_id: UUID, version: int | None
 ) -> DocumentVersion:
     """Return version, or the current one if it is None. A participant gets only the current."""
-    document = await get_document(db_session, caller=caller, document_id=document_id)
+    document = await get_visible_row(db_session, caller=caller, document_id=document_id)
     version = version or document.version
     if caller.role == "participant" and version != document.version:
         message = f"Request has version={version}, but the document has version={document.version}"

@@ -62,7 +62,7 @@ const OutdatedNotice = ({ onRetry }) => {
   const isOffline = useIsOffline();
   const cause = isOffline ? 'outdatedOffline' : 'outdatedOnline';
   return (
-    <ScrollView style={styles.notice} tabIndex={0}>
+    <ScrollView style={styles.notice}>
       <Notice
         tone="warning"
         title={t('documents.viewer.outdatedTitle')}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlatform } from '../../contexts/PlatformContext';
 import { radii, spacing, useTheme } from '../../theme';
+import { printColors } from '../../theme/printColors';
 import { IconButton, Text } from '../common';
 import ZoomableImage from './ZoomableImage';
 
@@ -56,6 +57,10 @@ const FileView = ({ copy: { uri, mimeType }, title, onLoad, onError }) => {
   const [position, setPosition] = useState(null);
   const isPdf = mimeType === 'application/pdf';
 
+  // A PNG can be transparent, with dark lines that need a light background.
+  const backgroundColor =
+    mimeType === 'image/png' ? printColors.paper : tones.neutral.background;
+
   const changeScale = nextScale =>
     setScale(Math.min(Math.max(nextScale, MIN_SCALE), MAX_SCALE));
 
@@ -70,9 +75,7 @@ const FileView = ({ copy: { uri, mimeType }, title, onLoad, onError }) => {
 
   return (
     <>
-      <View
-        style={[styles.fill, { backgroundColor: tones.neutral.background }]}
-      >
+      <View style={[styles.fill, { backgroundColor }]}>
         {isPdf ? (
           <PdfView
             {...{ uri, scale, onError }}

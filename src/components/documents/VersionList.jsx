@@ -21,10 +21,7 @@ const VersionList = ({ documentId, onPreview }) => {
         <ListRow
           key={item.version}
           title={t('documents.admin.version', { version: item.version })}
-          subtitle={`${formatDateAndTime(
-            item.uploadedAt,
-            'mediumWithYear',
-          )} · ${item.uploaderName}`}
+          subtitle={formatDateAndTime(item.uploadedAt, 'mediumWithYear')}
           trailing={
             index === 0 && (
               <StatusChip tone="primary" label={t('documents.admin.current')} />
@@ -33,6 +30,7 @@ const VersionList = ({ documentId, onPreview }) => {
           hasChevron
           onPress={() => onPreview(item)}
         >
+          <Text variant="secondary">{item.uploaderName}</Text>
           <Text variant="secondary">
             {item.fileName} · {formatFileSize(item.sizeBytes)}
           </Text>

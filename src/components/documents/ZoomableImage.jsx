@@ -25,7 +25,6 @@ const CenteredScrollView = ({ horizontal, viewport, content, children }) => {
       ref={scrollViewRef}
       horizontal={horizontal}
       nestedScrollEnabled
-      tabIndex={0}
       scrollEventThrottle={16}
       onScroll={storeCenter}
       onContentSizeChange={restoreCenter}

@@ -1,3 +1,4 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,6 +7,7 @@ import {
   IconText,
   ListCard,
   Screen,
+  SearchField,
 } from '../../components/common';
 import QueryList from '../../components/query/QueryList';
 import { useStudyDocuments } from '../../hooks/documents/useStudyDocuments';
@@ -15,6 +17,7 @@ import {
   describeAudience,
   describeDocument,
   describeOpenings,
+  searchDocuments,
 } from '../../utils/documents';
 
 const StudyDocumentCard = ({ document, onPress }) => {
@@ -39,11 +42,39 @@ const StudyDocumentCard = ({ document, onPress }) => {
   );
 };
 
+const EmptyList = ({ isFiltered, onUpload }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return isFiltered ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('documents.admin.noMatchTitle')}
+      message={t('documents.admin.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon="document-text-outline"
+      badgeIcon="add-outline"
+      title={t('documents.emptyTitle')}
+      message={t('documents.admin.emptyMessage')}
+      actionLabel={t('documents.admin.uploadFirst')}
+      actionDisabled={isOffline}
+      onAction={onUpload}
+    />
+  );
+};
+
 const DocumentsAdminScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { studyId } = route.params;
   const query = useStudyDocuments(studyId);
   const isOffline = useIsOffline();
+  const [searchText, setSearchText] = useState('');
+  const hasDocuments = query.data?.length > 0;
+  const matches = useMemo(
+    () => searchDocuments(query.data ?? [], searchText),
+    [query.data, searchText],
+  );
 
   const openUpload = () => navigation.navigate('DocumentUpload', { studyId });
 
@@ -73,17 +104,17 @@ const DocumentsAdminScreen = ({ navigation, route }) => {
         query={query}
         hasFab
         renderItem={renderDocument}
-        empty={
-          <EmptyState
-            icon="document-text-outline"
-            badgeIcon="add-outline"
-            title={t('documents.emptyTitle')}
-            message={t('documents.admin.emptyMessage')}
-            actionLabel={t('documents.admin.uploadFirst')}
-            actionDisabled={isOffline}
-            onAction={openUpload}
-          />
+        items={matches}
+        header={
+          hasDocuments && (
+            <SearchField
+              label={t('documents.admin.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )
         }
+        empty={<EmptyList isFiltered={hasDocuments} onUpload={openUpload} />}
       />
     </Screen>
   );
