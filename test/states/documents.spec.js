@@ -50,7 +50,9 @@ const createDocuments = async ({ coordinator, study, participant }) => {
 };
 
 const captureWithText = async (page, text, name) => {
-  await expect(page.getByText(text).locator('visible=true')).toBeVisible();
+  await expect(
+    page.getByText(text).locator('visible=true').last(),
+  ).toBeVisible();
   await captureState(page, name);
 };
 
@@ -79,7 +81,7 @@ const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
   releaseList();
   await relaunchApp(page);
   await openTab(page);
-  await captureWithText(page, 'Try again', `${area}/error`);
+  await captureWithText(page, 'This did not load', `${area}/error`);
 
   await restoreList();
   await reopenApp(page);

@@ -70,7 +70,7 @@ const DropdownSelect = ({
   disabled,
   boxProps,
 }) => (
-  <View style={disabled && styles.disabled}>
+  <View aria-disabled={disabled} style={disabled && styles.disabled}>
     <ValueBox {...boxProps} aria-hidden />
     <Picker
       accessibilityLabel={label}
