@@ -91,6 +91,19 @@ def test_retried_schedule_has_a_row_per_visit_and_one_push(
 
 
 @pytest.mark.usefixtures("protocol")
+def test_two_concurrent_bookings_of_one_proposal_book_it_once(coordinator, participant):
+    first, second = (build_bookings(coordinator, participant.enrolment) for _ in range(2))
+
+    responses = run_concurrently(
+        lambda: post_schedule(coordinator, participant.enrolment, first),
+        lambda: post_schedule(coordinator, participant.enrolment, second),
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
+    assert len(list_items(participant, "/visits")) == 12
+
+
+@pytest.mark.usefixtures("protocol")
 def test_one_refused_visit_books_none(coordinator, participant, other_participant):
     bookings = build_bookings(coordinator, participant.enrolment)
     bookings[-1]["id"] = book_proposal(coordinator, other_participant)[0]["id"]

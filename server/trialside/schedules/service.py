@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from trialside.accounts.sessions import Caller
 from trialside.enrolments.queries import get_enrolment
 from trialside.enrolments.service import lock_enrolment
-from trialside.errors import NotFoundError
+from trialside.errors import ConflictError, NotFoundError
 from trialside.schedules.proposal import get_window, propose_visit
 from trialside.schedules.schemas import ProposedVisit, ScheduleCreate, ScheduledVisit
 from trialside.studies.models import Study
@@ -17,6 +18,33 @@ from trialside.visits.booking import Booking, book_visits, build_visit, lock_own
 from trialside.visits.changes import check_enrolment_active, check_window
 from trialside.visits.models import Visit
 from trialside.visits.schemas import InstructionInput, VisitContent, VisitRecord
+
+
+async def list_booked_template_ids(
+    db_session: AsyncSession, *, enrolment_id: UUID, ignored_visit_ids: Sequence[UUID] = ()
+) -> set[UUID | None]:
+    template_ids = await db_session.scalars(
+        select(Visit.template_id).where(
+            Visit.enrolment_id == enrolment_id,
+            Visit.status != "cancelled",
+            Visit.voided_at.is_(None),
+            Visit.id.not_in(ignored_visit_ids),
+        )
+    )
+    return set(template_ids)
+
+
+async def check_not_booked(
+    db_session: AsyncSession, *, enrolment_id: UUID, visits: Sequence[ScheduledVisit]
+) -> None:
+    """Refuse a proposal that a colleague has booked meanwhile. A retry has the same visit ids."""
+    booked_ids = await list_booked_template_ids(
+        db_session, enrolment_id=enrolment_id, ignored_visit_ids=[visit.id for visit in visits]
+    )
+    for visit in visits:
+        if visit.template_id in booked_ids:
+            message = f"Enrolment has a visit with template_id={visit.template_id}"
+            raise ConflictError(message, code="version_conflict")
 
 
 async def propose_schedule(
@@ -31,15 +59,7 @@ async def propose_schedule(
         db_session, enrolment_id=enrolment_id, coordinator_id=coordinator.id, now=now
     )
     study = await db_session.get_one(Study, enrolment.study_id)
-    booked_template_ids = set(
-        await db_session.scalars(
-            select(Visit.template_id).where(
-                Visit.enrolment_id == enrolment_id,
-                Visit.status != "cancelled",
-                Visit.voided_at.is_(None),
-            )
-        )
-    )
+    booked_template_ids = await list_booked_template_ids(db_session, enrolment_id=enrolment_id)
     return [
         propose_visit(
             template,
@@ -93,6 +113,7 @@ async def create_visits_from_templates(
         study_id=enrolment.study_id,
         participant_id=enrolment.participant_id,
     )
+    await check_not_booked(db_session, enrolment_id=enrolment.id, visits=request.visits)
     templates = await lock_templates(db_session, study_id=enrolment.study_id)
     bookings = []
     for index, item in enumerate(request.visits):
