@@ -6,6 +6,7 @@ import {
   formatWallClock,
   getUtcOffsetMin,
   getZoneCity,
+  isKnownTimeZone,
   toEpochMs,
   toWallClock,
 } from './timeZones';
@@ -127,8 +128,9 @@ export const createFormatters = settings => {
    */
   const appendStudyTime = (localText, instant, studyTimeZone) => {
     if (
+      !isKnownTimeZone(studyTimeZone) ||
       getUtcOffsetMin(instant, studyTimeZone) ===
-      getUtcOffsetMin(instant, timeZone)
+        getUtcOffsetMin(instant, timeZone)
     ) {
       return localText;
     }

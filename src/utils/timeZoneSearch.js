@@ -2,7 +2,7 @@
 import ZONES from '@vvo/tzdb/raw-time-zones.json';
 
 import { matchesSearchQuery, normalizeSearchText } from './searchText';
-import { getUtcOffsetMin, getZoneCity } from './timeZones';
+import { getZoneCity, isKnownTimeZone } from './timeZones';
 
 const MAX_RESULT_COUNT = 30;
 
@@ -18,16 +18,6 @@ export const getZoneLabel = timeZone =>
   [getZoneCity(timeZone), findZone(timeZone)?.countryName]
     .filter(Boolean)
     .join(', ');
-
-// A phone with old zone data does not know the newest zones.
-const isKnownToDevice = zone => {
-  try {
-    getUtcOffsetMin(0, zone.name);
-    return true;
-  } catch {
-    return false;
-  }
-};
 
 const getSearchText = zone =>
   [
@@ -57,6 +47,6 @@ export const searchTimeZones = query => {
         second.mainCities.length - first.mainCities.length,
     )
     .slice(0, MAX_RESULT_COUNT)
-    .filter(isKnownToDevice)
+    .filter(zone => isKnownTimeZone(zone.name))
     .map(zone => ({ timeZone: zone.name, cities: listOtherCities(zone) }));
 };

@@ -28,6 +28,10 @@ export const getUtcOffsetMin = (instant, timeZone) => {
   return offsetMin;
 };
 
+/** A phone with old zone data lacks newer names, such as 'Europe/Kyiv'. */
+export const isKnownTimeZone = timeZone =>
+  !Number.isNaN(tzOffset(timeZone, new Date(0)));
+
 /** Returns the {date, time} of instant at a fixed UTC offset. */
 export const toWallClockAtOffset = (instant, offsetMin) => {
   const isoString = toIsoString(toEpochMs(instant) + offsetMin * MINUTE_MS);

@@ -25,6 +25,12 @@ test.each([
   );
 });
 
+test("omits the study time when the phone's zone data lacks the study's zone", () => {
+  expect(
+    createBerlinFormatters().appendStudyTime('09:00', INSTANT, 'Asia/Unlisted'),
+  ).toBe('09:00');
+});
+
 test('omits the study time when another zone has the same offset', () => {
   expect(
     createBerlinFormatters().appendStudyTime('09:00', INSTANT, 'Europe/Paris'),
