@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   createEnrolledParticipant,
@@ -89,6 +89,25 @@ test('sends a request to move with the times that suit', async () => {
     await screen.findByText('You asked to move this visit'),
   ).toBeOnTheScreen();
   expect(visit.reply.note).toBe('Friday morning');
+});
+
+test('closes the request dialog when a notification opens another visit', async () => {
+  const { api, user } = createEnrolledParticipant();
+  api.addVisit({ title: 'Blood tests' });
+  const otherVisit = api.addVisit({ startsAt: LATER_START });
+  const { platform } = await renderApp({ api, user });
+  await pressByRole('button', /Blood tests/);
+  await pressByRole('button', 'Ask to move');
+
+  act(() =>
+    platform.notifications.press({
+      id: 'reminder',
+      data: { type: 'reminder', userId: user.id, visitId: otherVisit.id },
+    }),
+  );
+
+  expect(await screen.findByText('Wednesday 10 March 2027')).toBeOnTheScreen();
+  expect(screen.queryByText('Send request')).toBeNull();
 });
 
 test('disables replies offline', async () => {

@@ -19,7 +19,7 @@ const VisitDetailScreen = ({ route }) => {
 
   const renderContent = () => {
     if (visit) {
-      return <VisitDetails visit={visit} now={now} />;
+      return <VisitDetails key={visit.id} visit={visit} now={now} />;
     }
     // A notification can open a visit that is newer than the cached list.
     if (visitsQuery.isFetching && !visitsQuery.isFetchedAfterMount) {
