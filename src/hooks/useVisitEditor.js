@@ -70,7 +70,12 @@ export const useVisitEditor = ({ latestVisit, timeZone, name }) => {
       );
     } catch (error) {
       setIsReviewing(error.code === 'version_conflict');
-      setFormErrors(setError, error, ['title', 'location', 'reason']);
+      setFormErrors(setError, error, [
+        'title',
+        'location',
+        'directionsDocId',
+        'reason',
+      ]);
     }
   };
 

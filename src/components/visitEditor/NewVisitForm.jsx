@@ -49,7 +49,7 @@ const NewVisitForm = ({ studyId, timeZone, initialEnrolment }) => {
       if (error.isNetworkError || error.status >= 500) {
         setIsParticipantLocked(true);
       }
-      setFormErrors(setError, error, ['title', 'location']);
+      setFormErrors(setError, error, ['title', 'location', 'directionsDocId']);
     }
   });
 

@@ -1,4 +1,4 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../utils/textRules';
@@ -6,6 +6,7 @@ import { validateStart } from '../../utils/visitStart';
 import { Columns, FormTextField } from '../common';
 import DirectionsField from '../documents/DirectionsField';
 import DurationField from '../forms/DurationField';
+import FormField from '../forms/FormField';
 import StartFields from '../forms/StartFields';
 import InstructionsField from '../instructions/InstructionsField';
 import ProtocolWindow from './ProtocolWindow';
@@ -14,18 +15,6 @@ import StatusField from './StatusField';
 
 const TITLE_RULES = createTextRules(120);
 const LOCATION_RULES = createTextRules(200);
-
-const renderField =
-  (Component, props) =>
-  ({ field, fieldState }) =>
-    (
-      <Component
-        {...props}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-    );
 
 /**
  * The fields that booking and editing share.
@@ -49,14 +38,15 @@ const VisitFields = ({ control, visit, timeZone }) => {
         rules={TITLE_RULES}
         label={t('coordinator.visit.fields.title')}
       />
-      <Controller
+      <FormField
         control={control}
         name="start"
         rules={{
           validate: value => validateStart(value, timeZone),
           deps: ['status', 'reason'],
         }}
-        render={renderField(StartFields, { timeZone })}
+        Component={StartFields}
+        timeZone={timeZone}
       />
       {Boolean(visit.windowStart) && (
         <ProtocolWindow control={control} visit={visit} start={start} />
@@ -67,10 +57,10 @@ const VisitFields = ({ control, visit, timeZone }) => {
         timeZone={timeZone}
       />
       <Columns>
-        <Controller
+        <FormField
           control={control}
           name="durationMin"
-          render={renderField(DurationField)}
+          Component={DurationField}
         />
         {isSaved && <StatusField control={control} visit={visit} />}
       </Columns>
@@ -80,18 +70,19 @@ const VisitFields = ({ control, visit, timeZone }) => {
         rules={LOCATION_RULES}
         label={t('coordinator.visit.fields.location')}
       />
-      <Controller
+      <FormField
         control={control}
         name="directionsDocId"
-        render={renderField(DirectionsField, { studyId, participantId })}
+        Component={DirectionsField}
+        studyId={studyId}
+        participantId={participantId}
       />
-      <Controller
+      <FormField
         control={control}
         name="instructions"
-        render={renderField(InstructionsField, {
-          startsAt: start.startsAt,
-          timeZone,
-        })}
+        Component={InstructionsField}
+        startsAt={start.startsAt}
+        timeZone={timeZone}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -9,6 +9,7 @@ import {
   Text,
   useUnsavedChangesGuard,
 } from '../../components/common';
+import FormField from '../../components/forms/FormField';
 import PhoneField from '../../components/forms/PhoneField';
 import SaveFooter from '../../components/forms/SaveFooter';
 import SendSmsSwitch from '../../components/participants/SendSmsSwitch';
@@ -85,13 +86,11 @@ const AddParticipantScreen = ({ navigation, route }) => {
         label={t('coordinator.phone.optionalLabel')}
         hint={t('coordinator.phone.hint')}
       />
-      <Controller
+      <FormField
+        Component={SendSmsSwitch}
         control={control}
         name="sendSms"
         rules={{ deps: 'phone' }}
-        render={({ field }) => (
-          <SendSmsSwitch value={field.value} onChange={field.onChange} />
-        )}
       />
     </Screen>
   );
