@@ -1,6 +1,7 @@
 """Phone numbers as people type them, converted to E.164."""
 
 import re
+import unicodedata
 from functools import cache
 from importlib.resources import files
 from typing import Annotated
@@ -12,7 +13,9 @@ from trialside.schemas import BlankAsNone, constrain_text
 
 PhoneText = Annotated[Annotated[str, constrain_text(64)] | None, BlankAsNone]
 
-INTERNATIONAL_PREFIX = re.compile(r"^[^\d+＋]*(?:[+＋]|00)")
+INTERNATIONAL_PREFIX = re.compile(r"^[^\d+]*(?:\+|00)")
+# phonenumbers reads trailing letters as keypad digits, which turns a name into another number.
+LETTER_AFTER_DIGIT = re.compile(r"\d.*[A-Za-z]", re.DOTALL)
 
 
 @cache
@@ -26,7 +29,7 @@ def parse_phone(text: str | None, *, timezone: str, field_name: str) -> str | No
     """Return text in E.164, reading a national number in the country of timezone."""
     if text is None:
         return None
-    text, is_international = INTERNATIONAL_PREFIX.subn("+", text)
+    text, is_international = INTERNATIONAL_PREFIX.subn("+", unicodedata.normalize("NFKC", text))
     country = load_countries_by_timezone().get(timezone)
     if not is_international and country is None and re.search(r"\d", text):
         raise InvalidFieldsError({field_name: "ambiguous_phone"})
@@ -40,6 +43,7 @@ def parse_phone(text: str | None, *, timezone: str, field_name: str) -> str | No
         length_check != phonenumbers.ValidationResult.IS_POSSIBLE
         or not (is_international or phonenumbers.is_valid_number(number))
         or number.extension
+        or LETTER_AFTER_DIGIT.search(text)
     ):
         raise InvalidFieldsError({field_name: "invalid_phone"})
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
