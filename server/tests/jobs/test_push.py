@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.support.concurrency import run_concurrently
+from tests.support.documents import create_document, remove_document
 from tests.support.factories import create_visit, update_visit, withdraw_participant
 from tests.support.jobs import enable_push, run_worker
 from tests.support.visits import MOVED_START, get_latest_notification, list_events, post_action
@@ -91,6 +92,32 @@ def test_opted_in_details_never_show_a_superseded_time(
         "New visit": "Open Trialside to see the details.",
         "Visit moved": "Week 4 blood tests is now on Tue 9 March at 10:00 (CET).",
     }
+
+
+def test_retried_cancellation_does_not_contradict_a_reinstatement(
+    client, coordinator, visit, gateways, clock
+):
+    run_worker(client)
+    cancelled = update_visit(coordinator, visit, status="cancelled")
+    gateways.push.set_behavior(fail=True)
+    run_worker(client)
+    gateways.push.set_behavior(fail=False)
+    update_visit(coordinator, cancelled, status="scheduled")
+    run_worker(client)
+
+    clock.advance(minutes=1)
+    run_worker(client)
+
+    titles = [push["title"] for push in gateways.push.read_messages()]
+    assert titles == ["New visit", "Visit is back on", "Visit updated"]
+
+
+def test_removed_document_is_not_announced(client, coordinator, study, participant, gateways):
+    remove_document(coordinator, create_document(coordinator, study))
+
+    run_worker(client)
+
+    assert gateways.push.read_messages() == []
 
 
 OPT_OUTS = {

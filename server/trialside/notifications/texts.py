@@ -57,10 +57,10 @@ def render_text(details: NotificationDetails, language: Language) -> Notificatio
     return NotificationText(locale.titles[details.event], body)
 
 
-def render_private_text(details: NotificationDetails, language: Language) -> NotificationText:
+def render_private_text(event: NotificationEvent, language: Language) -> NotificationText:
     """Return text for a lock screen: it names no study, visit, instruction or document."""
     locale = load_locale(language)
-    return NotificationText(locale.titles[details.event], locale.private_body)
+    return NotificationText(locale.titles[event], locale.private_body)
 
 
 def render_schedule_text(visit_count: int, language: Language) -> NotificationText:

@@ -5,10 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from trialside.accounts.models import User
+from trialside.documents.models import Document
 from trialside.enrolments.models import Enrolment
 from trialside.gateways.protocols import PushMessage
 from trialside.notifications.models import Notification
-from trialside.notifications.schemas import NotificationDetails
+from trialside.notifications.schemas import NotificationDetails, NotificationEvent
 from trialside.notifications.texts import render_private_text, render_schedule_text, render_text
 from trialside.outbox.service import PushPayload
 
@@ -28,7 +29,12 @@ async def build_push(
         select(Notification, User, is_superseded)
         .join_from(Notification, Enrolment)
         .join(User)
-        .where(Notification.id == payload.notification_id, Enrolment.status == "active")
+        .outerjoin(Document, Document.id == Notification.document_id)
+        .where(
+            Notification.id == payload.notification_id,
+            Enrolment.status == "active",
+            Document.removed_at.is_(None),
+        )
     )
     row = result.first()
     if row is None:
@@ -39,11 +45,14 @@ async def build_push(
         return None
     if payload.visit_count > 1:
         text = render_schedule_text(payload.visit_count, user.language)
-    # A retry can arrive after a newer push, so outdated details are never shown.
-    elif user.show_notification_details and not is_outdated:
+    elif is_outdated:
+        # A retry can arrive after a newer push, which its text must not contradict.
+        event: NotificationEvent = "created" if details.event == "created" else "updated"
+        text = render_private_text(event, user.language)
+    elif user.show_notification_details:
         text = render_text(details, user.language)
     else:
-        text = render_private_text(details, user.language)
+        text = render_private_text(details.event, user.language)
     return PushMessage(
         id=message_id,
         user_id=user.id,
