@@ -3,6 +3,8 @@ from urllib.parse import quote, unquote
 from uuid import uuid4
 
 import pytest
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tests.support.documents import (
     PDF,
@@ -182,6 +184,23 @@ def test_a_repeated_upload_does_nothing_twice(coordinator, study, participant, d
     assert create_document(coordinator, study, id=document["id"]) == document
     assert len(list_stored_files(settings)) == 1
     assert len(list_items(participant, "/notifications")) == 1
+
+
+def test_a_retry_after_an_unacknowledged_commit_can_be_downloaded(coordinator, study, monkeypatch):
+    commit = AsyncSession.commit
+
+    async def commit_and_disconnect(db_session):
+        await commit(db_session)
+        raise OperationalError("COMMIT", None, ConnectionError())
+
+    document_id = str(uuid4())
+    with monkeypatch.context() as patch:
+        patch.setattr(AsyncSession, "commit", commit_and_disconnect)
+        assert post_document(coordinator, study, id=document_id).status_code == 503
+
+    document = create_document(coordinator, study, id=document_id)
+
+    assert download_file(coordinator, document).content == PDF
 
 
 def test_a_repeated_id_with_another_audience_conflicts(coordinator, study, participant, document):

@@ -32,7 +32,6 @@ class StoredFile:
     mime_type: MimeType
     size_bytes: int
     sha256: str
-    is_referenced: bool = False
 
 
 def decode_file_name(upload: UploadFile) -> str:
@@ -69,14 +68,13 @@ async def write_upload(upload: UploadFile, path: Path) -> StoredFile:
 
 @asynccontextmanager
 async def store_upload(directory: Path, upload: UploadFile) -> AsyncIterator[StoredFile]:
-    """Yield the stored file. It is deleted unless the block sets is_referenced and succeeds."""
+    """Yield the stored file. It is deleted if the block raises, and otherwise moved to its key."""
     path = directory / uuid4().hex
-    should_keep = False
     try:
         stored_file = await write_upload(upload, path)
         yield stored_file
-        should_keep = stored_file.is_referenced
-    finally:
-        if not should_keep:
-            # Synchronous, so that it also runs in a cancelled task.
-            path.unlink(missing_ok=True)
+    except BaseException:
+        # Synchronous, so that it also runs in a cancelled task.
+        path.unlink(missing_ok=True)
+        raise
+    await aiofiles.os.replace(path, directory / stored_file.key)

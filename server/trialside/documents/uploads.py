@@ -36,7 +36,7 @@ async def insert_version(
     now: datetime,
 ) -> bool:
     """Return False if this repeats an earlier upload of the same file to the same document."""
-    file.is_referenced = await insert_if_absent(
+    is_created = await insert_if_absent(
         db_session,
         DocumentVersion,
         id=upload_id,
@@ -53,7 +53,9 @@ async def insert_version(
     saved = await db_session.get_one(DocumentVersion, upload_id)
     if (saved.document_id, saved.sha256) != (document_id, file.sha256):
         raise IdConflictError(f"Another upload has id={upload_id}")
-    return file.is_referenced
+    # A retry replaces the first attempt's file, which is missing if its COMMIT got no reply.
+    file.key = saved.file_key
+    return is_created
 
 
 async def notify_audience(
@@ -94,12 +96,12 @@ async def insert_document(
     saved = await db_session.get_one(Document, request.id)
     if (saved.study_id, saved.enrolment_id) != (request.study_id, enrolment_id) or saved.removed_at:
         raise IdConflictError(f"Another document has id={request.id}")
-    count = await db_session.execute(
+    document_count = await db_session.execute(
         select(func.count()).where(
             Document.study_id == request.study_id, Document.removed_at.is_(None)
         )
     )
-    if count.scalar_one() > MAX_DOCUMENTS_PER_STUDY:
+    if document_count.scalar_one() > MAX_DOCUMENTS_PER_STUDY:
         message = f"A study has at most {MAX_DOCUMENTS_PER_STUDY} documents"
         raise ConflictError(message, code="limit_reached")
 
