@@ -74,14 +74,18 @@ async def audit_unlinking(
 async def unlink_visits(
     db_session: AsyncSession, document: DocumentRead, *, actor: Caller, now: datetime
 ) -> None:
+    # By start time, the order in which a withdrawal locks them.
+    locked_ids = (
+        select(Visit.id)
+        .where(Visit.study_id == document.study_id, Visit.directions_doc_id == document.id)
+        .order_by(Visit.starts_at, Visit.id)
+        .with_for_update(key_share=True)
+        .correlate(None)
+    )
     connection = await db_session.connection()
     result = await connection.execute(
         update(Visit)
-        .where(
-            Visit.study_id == document.study_id,
-            Visit.directions_doc_id == document.id,
-            Visit.enrolment_id == Enrolment.id,
-        )
+        .where(Visit.id.in_(locked_ids), Visit.enrolment_id == Enrolment.id)
         .values(directions_doc_id=None, version=Visit.version + 1, updated_at=now)
         .returning(
             Visit.id, Visit.enrolment_id, Enrolment.participant_number, Enrolment.participant_id

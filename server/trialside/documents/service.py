@@ -81,8 +81,9 @@ async def remove_document(
 ) -> None:
     document = await lock_document(db_session, coordinator=coordinator, document_id=document_id)
     await update_document_row(db_session, document_id, removed_at=now)
-    await unlink_visits(db_session, document, actor=coordinator, now=now)
+    # Templates before visits, the order in which deleting a template locks them.
     await unlink_templates(db_session, document, actor=coordinator, now=now)
+    await unlink_visits(db_session, document, actor=coordinator, now=now)
     # An unread notification would point to something that can no longer be opened.
     await db_session.execute(
         update(Notification)
