@@ -10,8 +10,8 @@ EMAIL = "clara@example.org"
 
 @pytest.fixture
 def create_coordinator(client, database_url):
-    def run_command(*, email=EMAIL, password=PASSWORD):
-        return CliRunner(env={"DATABASE_URL": database_url}).invoke(
+    def run_command(*, email=EMAIL, password=PASSWORD, url=database_url):
+        return CliRunner(env={"DATABASE_URL": url}).invoke(
             cli,
             ["create-coordinator", "--email", email, "--display-name", "Clara Voss"],
             input=f"{password}\n{password}\n",
@@ -39,3 +39,10 @@ def test_short_password_is_refused_with_the_limit(create_coordinator):
 
     assert result.exit_code == 1
     assert "at least 10 characters" in result.output
+
+
+def test_unmigrated_database_gets_the_command_to_run(create_coordinator, target_url):
+    result = create_coordinator(url=target_url)
+
+    assert result.exit_code == 1
+    assert "alembic upgrade head" in result.output

@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from trialside.accounts.schemas import RegisterRequest
 from trialside.accounts.service import create_user
@@ -35,10 +36,14 @@ def create_coordinator(
         request = RegisterRequest(email=email, display_name=display_name, password=password)
         asyncio.run(save_coordinator(request))
     except ValidationError as error:
-        problems = (f"{item['loc'][0]}: {item['msg']}" for item in error.errors())
-        raise SystemExit("\n".join(problems)) from error
+        messages = (f"{item['loc'][0]}: {item['msg']}" for item in error.errors())
+        raise SystemExit("\n".join(messages)) from error
     except DomainError as error:
         raise SystemExit(error.message) from error
+    except OperationalError as error:
+        raise SystemExit(f"Cannot connect to DATABASE_URL: {error.orig}") from error
+    except ProgrammingError as error:
+        raise SystemExit("The database is not migrated: run `alembic upgrade head`") from error
     typer.echo(f"Created coordinator {request.email}")
 
 
