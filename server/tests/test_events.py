@@ -4,6 +4,7 @@ from starlette.websockets import WebSocketDisconnect
 
 from tests.support.factories import build_enrolment, create_visit, withdraw_participant
 from tests.support.jobs import run_worker
+from tests.support.mail import add_colleague
 from tests.support.visits import post_action
 from trialside.events import router
 
@@ -53,6 +54,37 @@ def test_withdrawal_invalidates_the_participants_profile(coordinator, participan
         withdraw_participant(coordinator, participant)
 
         assert "me" in receive_event(socket)["resources"]
+
+
+def test_withdrawal_invalidates_the_audience_of_documents(coordinator, participant):
+    with coordinator.open_socket() as socket:
+        withdraw_participant(coordinator, participant)
+
+        assert "documents" in receive_event(socket)["resources"]
+
+
+def test_time_zone_change_invalidates_action_items(coordinator, study):
+    with coordinator.open_socket() as socket:
+        coordinator.patch(f"/studies/{study['id']}", json={"timezone": "Europe/London"})
+
+        assert "actionItems" in receive_event(socket)["resources"]
+
+
+def test_participants_new_name_reaches_the_coordinator(coordinator, participant):
+    with coordinator.open_socket() as socket:
+        participant.patch("/me", json={"displayName": "Mira Weber"})
+        cause_me_event(coordinator)
+
+        assert {"enrolments", "visits"} <= set(receive_event(socket)["resources"])
+
+
+def test_colleagues_new_name_reaches_the_team(coordinator, study, other_coordinator):
+    add_colleague(coordinator, study, other_coordinator)
+    with coordinator.open_socket() as socket:
+        other_coordinator.patch("/me", json={"displayName": "Otto Voss"})
+        cause_me_event(coordinator)
+
+        assert "team" in receive_event(socket)["resources"]
 
 
 @pytest.mark.usefixtures("visit")

@@ -1,3 +1,4 @@
+import { matchesSearchQuery } from '../../../src/utils/searchText';
 import { DAY_MS } from '../../../src/utils/timeZones';
 import {
   listActiveEnrolments,
@@ -103,13 +104,13 @@ const getSmsStatus = (store, { sendSms }) => {
 };
 
 const listEnrolments = (store, { user, query }) => {
-  const search = (query.search ?? '').trim().toLowerCase();
   const rows = listManagedRows(store, user, store.enrolments, query);
   const matches = filterByQuery(rows, query, ['status'])
     .map(enrolment => serializeEnrolment(store, enrolment))
     .filter(({ displayName, participantNumber }) =>
-      [displayName ?? '', participantNumber].some(text =>
-        text.toLowerCase().includes(search),
+      matchesSearchQuery(
+        `${participantNumber} ${displayName ?? ''}`,
+        query.search ?? '',
       ),
     );
   return createPage(
@@ -176,7 +177,11 @@ const redeemCode = (store, { user, body }) => {
 };
 
 const updatePhone = (store, { user, body }, enrolment) => {
-  Object.assign(enrolment, parseBody(body, PHONE_SCHEMA));
+  const { phone } = parseBody(body, PHONE_SCHEMA);
+  if (phone !== enrolment.phone && enrolment.smsStatus !== 'queued') {
+    enrolment.smsStatus = null;
+  }
+  enrolment.phone = phone;
   recordEnrolmentChange(store, user, enrolment, { action: 'update' });
 };
 

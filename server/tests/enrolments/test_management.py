@@ -140,3 +140,10 @@ def test_repeated_withdrawal_keeps_the_first_time(coordinator, participant, cloc
     clock.advance(hours=1)
 
     assert withdraw_participant(coordinator, participant) == first
+
+
+@pytest.mark.parametrize("search", ["jose munoz", "MUÑOZ", "Jose\u0301"])
+def test_search_ignores_accents(coordinator, study, participant, search):
+    participant.patch("/me", json={"displayName": "José Muñoz"})
+
+    assert list_numbers(coordinator, study, search=search) == ["H2-021"]

@@ -19,6 +19,15 @@ def get_sms_status(coordinator, enrolment):
     return read_json(coordinator.get(f"/enrolments/{enrolment['id']}"))["smsStatus"]
 
 
+def test_corrected_number_is_not_reported_as_texted(client, coordinator, study):
+    enrolment = create_enrolment(coordinator, study, **SMS_FIELDS)
+    run_worker(client)
+
+    coordinator.patch(f"/enrolments/{enrolment['id']}", json={"phone": "030 23125022"})
+
+    assert get_sms_status(coordinator, enrolment) is None
+
+
 def test_text_has_the_code_and_no_study_name(client, coordinator, study, gateways):
     enrolment = create_enrolment(coordinator, study, **SMS_FIELDS)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import Role, User, UserSession
@@ -18,10 +18,12 @@ from trialside.accounts.schemas import (
 from trialside.accounts.sessions import Caller, revoke_sessions, start_session
 from trialside.context import AppContext
 from trialside.database import insert_if_absent
+from trialside.enrolments.models import Enrolment
 from trialside.enrolments.queries import list_participant_enrolments
 from trialside.errors import ConflictError, UnauthorizedError
 from trialside.events.service import publish_invalidation
 from trialside.gateways.protocols import Gateways
+from trialside.studies.models import StudyCoordinator
 
 
 async def create_user(
@@ -93,6 +95,22 @@ async def sign_out(db_session: AsyncSession, *, caller: Caller) -> None:
     await publish_invalidation(db_session, ["me"], user_ids=[caller.id])
 
 
+async def publish_name_change(db_session: AsyncSession, *, user_id: UUID) -> None:
+    """Invalidate the coordinators' lists that show the user's name."""
+    study_ids = await db_session.scalars(
+        union(
+            select(Enrolment.study_id).where(Enrolment.participant_id == user_id),
+            select(StudyCoordinator.study_id).where(StudyCoordinator.user_id == user_id),
+        )
+    )
+    for study_id in study_ids.all():
+        await publish_invalidation(
+            db_session,
+            ["enrolments", "visits", "actionItems", "documents", "team"],
+            coordinators_of=study_id,
+        )
+
+
 async def update_me(db_session: AsyncSession, *, caller: Caller, request: MeUpdate) -> None:
     values = request.get_provided_values()
     if not values:
@@ -104,3 +122,5 @@ async def update_me(db_session: AsyncSession, *, caller: Caller, request: MeUpda
         )
     await db_session.execute(update(User).where(User.id == caller.id).values(values))
     await publish_invalidation(db_session, ["me"], user_ids=[caller.id])
+    if request.display_name not in (None, caller.display_name):
+        await publish_name_change(db_session, user_id=caller.id)

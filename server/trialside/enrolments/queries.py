@@ -1,8 +1,10 @@
+import re
+import unicodedata
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, or_, select
+from sqlalchemy import ColumnElement, Select, Text, case, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -14,6 +16,8 @@ from trialside.pagination import Page, PageRequest, fetch_page
 from trialside.studies.access import is_managed_by
 from trialside.studies.models import Study
 from trialside.visits.models import IS_OPEN, Visit
+
+COMBINING_ACCENTS = "[\u0300-\u036f]"
 
 
 def select_enrolments(now: datetime) -> Select[*tuple[Any, ...]]:
@@ -47,11 +51,13 @@ async def get_enrolment(
     return EnrolmentRead.from_row(row)
 
 
-def match_search(search: str) -> ColumnElement[bool]:
-    return or_(
-        Enrolment.participant_number.icontains(search, autoescape=True),
-        User.display_name.icontains(search, autoescape=True),
-    )
+def build_search_condition(word: str) -> ColumnElement[bool]:
+    """Match word in the participant's number or name, ignoring case and accents."""
+    text = func.concat_ws(" ", Enrolment.participant_number, User.display_name)
+    decomposed_text = func.normalize(text, literal_column("NFKD"))
+    unaccented_text = func.regexp_replace(decomposed_text, COMBINING_ACCENTS, "", "g", type_=Text)
+    unaccented_word = re.sub(COMBINING_ACCENTS, "", unicodedata.normalize("NFKD", word))
+    return unaccented_text.icontains(unaccented_word, autoescape=True)
 
 
 async def list_enrolments(
@@ -66,7 +72,7 @@ async def list_enrolments(
     statement = select_enrolments(now).where(Enrolment.study_id == study.id)
     if status is not None:
         statement = statement.where(Enrolment.status == status)
-    statement = statement.where(*(match_search(word) for word in search.split()))
+    statement = statement.where(*map(build_search_condition, search.split()))
     rows, next_cursor = await fetch_page(
         db_session, statement, sort_key=[Enrolment.participant_number], page=page
     )

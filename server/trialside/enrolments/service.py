@@ -65,7 +65,7 @@ async def record_enrolment_change(
     )
     await publish_invalidation(
         db_session,
-        ["enrolments", "studies", "actionItems", "auditEvents"],
+        ["enrolments", "studies", "documents", "actionItems", "auditEvents"],
         coordinators_of=enrolment.study_id,
     )
     if enrolment.participant_id is not None:
@@ -160,6 +160,9 @@ async def update_phone(
     phone = parse_phone(phone_text, timezone=study.timezone, field_name="phone")
     if phone != enrolment.phone:
         enrolment.phone = phone
+        # A queued text goes to the new number. Any other status describes the old one.
+        if enrolment.sms_status != "queued":
+            enrolment.sms_status = None
         # The audit row has no values: contact data must stay erasable.
         await record_enrolment_change(db_session, enrolment, "update", actor=coordinator, now=now)
 

@@ -95,7 +95,7 @@ async def update_study(
     )
     await publish_invalidation(
         db_session,
-        ["studies", "me", "visits", "auditEvents"],
+        ["studies", "me", "visits", "actionItems", "auditEvents"],
         coordinators_of=study_id,
         participants_of=study_id,
     )

@@ -96,8 +96,10 @@ async def create_template(
         raise IdConflictError(f"Another visit template has id={request.id}")
     if not is_created:
         return template
-    count = await db_session.execute(select(func.count()).where(VisitTemplate.study_id == study.id))
-    if count.scalar_one() > MAX_TEMPLATES_PER_STUDY:
+    template_count = await db_session.execute(
+        select(func.count()).where(VisitTemplate.study_id == study.id)
+    )
+    if template_count.scalar_one() > MAX_TEMPLATES_PER_STUDY:
         message = f"A study has at most {MAX_TEMPLATES_PER_STUDY} visit templates"
         raise ConflictError(message, code="limit_reached")
     await record_template_change(
