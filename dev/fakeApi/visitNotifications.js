@@ -14,9 +14,6 @@ const describeInstructions = (before, after) => ({
 });
 
 const getAppointmentEvent = ({ oldValues, newValues }) => {
-  if (newValues.status === 'cancelled') {
-    return 'cancelled';
-  }
   if (oldValues.status === 'cancelled') {
     return 'reinstated';
   }
@@ -26,9 +23,21 @@ const getAppointmentEvent = ({ oldValues, newValues }) => {
   return APPOINTMENT_FIELDS.some(name => name in newValues) ? 'updated' : null;
 };
 
+/** The participant knows the visit by its old values, whatever else the edit changes. */
+const describeCancellation = oldValues => {
+  const details = { event: 'cancelled', changedFields: [] };
+  for (const name of APPOINTMENT_FIELDS.filter(field => field in oldValues)) {
+    details[name === 'title' ? 'visitTitle' : name] = oldValues[name];
+  }
+  return { kind: 'appointment_change', details };
+};
+
 /** Returns the {kind, details} of the notification that a visit change causes, or null. */
 export const describeVisitChange = change => {
   const { oldValues, newValues } = change;
+  if (newValues.status === 'cancelled') {
+    return describeCancellation(oldValues);
+  }
   const event = getAppointmentEvent(change);
   const instructionDetails =
     newValues.instructions &&

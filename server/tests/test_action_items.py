@@ -66,6 +66,37 @@ def test_call_resolves_an_unseen_change_until_the_next_one(coordinator, particip
     assert list_kinds() == ["unseen_change"]
 
 
+def test_unseen_move_away_from_tomorrow_is_listed(coordinator, participant, list_kinds):
+    visit = create_visit(coordinator, participant, startsAt=TOMORROW)
+    post_action(participant, visit, "seen")
+
+    update_visit(coordinator, visit, startsAt=MOVED_START)
+
+    assert list_kinds() == ["unseen_change"]
+
+
+def test_second_unseen_move_keeps_the_item(coordinator, participant, list_kinds):
+    visit = create_visit(coordinator, participant, startsAt=TOMORROW)
+    moved = update_visit(coordinator, visit, startsAt=MOVED_START)
+
+    update_visit(coordinator, moved, startsAt="2027-03-20T09:00:00Z")
+
+    assert list_kinds() == ["unseen_change"]
+
+
+@pytest.mark.parametrize("action", ["seen", "confirm", "contacted"])
+def test_acknowledged_move_does_not_list_a_later_change(
+    coordinator, participant, list_kinds, action
+):
+    visit = create_visit(coordinator, participant, startsAt=TOMORROW)
+    moved = update_visit(coordinator, visit, startsAt=MOVED_START)
+    post_action(coordinator if action == "contacted" else participant, moved, action)
+
+    update_visit(coordinator, moved, location="Room 5")
+
+    assert list_kinds() == []
+
+
 RESOLUTIONS = {
     "move": lambda staff, visit: update_visit(staff, visit, startsAt=MOVED_START),
     "cancel": lambda staff, visit: update_visit(staff, visit, status="cancelled"),

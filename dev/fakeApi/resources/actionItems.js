@@ -6,6 +6,9 @@ import { isOpenVisit } from '../visitChanges';
 
 const getMsUntil = timestamp => Date.parse(timestamp) - Date.now();
 
+const isImminent = startsAt =>
+  getMsUntil(startsAt) > 0 && getMsUntil(startsAt) <= 2 * DAY_MS;
+
 const hasEnded = visit =>
   getMsUntil(visit.startsAt) + visit.durationMin * MINUTE_MS <= 0;
 
@@ -13,8 +16,7 @@ const VISIT_PREDICATES = {
   unseen_change: visit =>
     !visit.isSeen &&
     visit.contactedVersion !== visit.version &&
-    getMsUntil(visit.startsAt) > 0 &&
-    getMsUntil(visit.startsAt) <= 2 * DAY_MS,
+    [visit.startsAt, ...(visit.supersededStarts ?? [])].some(isImminent),
   reschedule_request: visit =>
     isOpenVisit(visit) &&
     !hasEnded(visit) &&

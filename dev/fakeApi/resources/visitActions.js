@@ -24,7 +24,7 @@ const saveParticipantReply = (store, { user, body }, visit, reply) => {
   if (!isOpenVisit(visit) || isInPast(visit.startsAt)) {
     throw createConflictError('visit_closed');
   }
-  visit.isSeen = true;
+  Object.assign(visit, { isSeen: true, supersededStarts: [] });
   return saveReply(store, user, visit, reply);
 };
 
@@ -43,7 +43,7 @@ const requestReschedule = (store, request, visit) =>
 
 const markSeen = (store, { body }, visit) => {
   if (visit.version === body.version && !visit.isSeen) {
-    visit.isSeen = true;
+    Object.assign(visit, { isSeen: true, supersededStarts: [] });
     publishVisitChange(store, visit);
   }
 };
@@ -67,6 +67,7 @@ const declineReschedule = (store, { user, body }, visit) => {
 const markContacted = (store, { user, body }, visit) => {
   assertVersion(visit, body.version);
   visit.contactedVersion = visit.version;
+  visit.supersededStarts = [];
   recordVisitChange(store, user, visit, { action: 'contact' });
 };
 

@@ -155,7 +155,13 @@ const updateVisit = (store, { user, params, body }) => {
   if (Object.keys(change.newValues).length > 0) {
     visit.version += 1;
     visit.updatedAt = getTimestamp();
-    visit.reply = change.newValues.startsAt ? null : visit.reply;
+    if (change.newValues.startsAt) {
+      visit.reply = null;
+      visit.supersededStarts = [
+        ...(visit.supersededStarts ?? []),
+        change.oldValues.startsAt,
+      ];
+    }
     const notice = describeVisitChange(change);
     if (notice) {
       notifyParticipant(store, visit, notice.kind, notice.details);

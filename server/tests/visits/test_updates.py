@@ -146,3 +146,10 @@ def test_booking_during_a_withdrawal_leaves_no_open_visit(coordinator, study, pa
 
     visits = list_items(coordinator, "/visits", studyId=study["id"])
     assert [visit for visit in visits if visit["status"] != "cancelled"] == []
+
+
+def test_cancellation_names_the_visit_as_the_participant_knew_it(coordinator, participant, visit):
+    update_visit(coordinator, visit, status="cancelled", startsAt=MOVED_START, title="ECG")
+
+    expected = "Week 4 blood tests on Tue 9 March at 09:00 (CET) is cancelled."
+    assert get_latest_notification(participant)["body"] == expected

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, and_, func, literal_column, select
+from sqlalchemy import ColumnElement, DateTime, and_, func, literal_column, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.action_items.schemas import ActionItem, ActionItemKind, ActionItemList
@@ -22,14 +22,15 @@ VISIT_END = Visit.starts_at.op("+", return_type=DateTime(timezone=True))(
 
 
 def build_visit_conditions(now: datetime) -> dict[ActionItemKind, ColumnElement[bool]]:
+    is_imminent = or_(
+        *(
+            and_(start > now, start <= now + UNSEEN_CHANGE_HORIZON)
+            for start in (Visit.starts_at, Visit.superseded_starts_at)
+        )
+    )
     return {
-        # Includes cancelled visits: the participant would otherwise come for nothing.
-        "unseen_change": and_(
-            Visit.starts_at > now,
-            Visit.starts_at <= now + UNSEEN_CHANGE_HORIZON,
-            ~Visit.is_seen,
-            ~Visit.is_contacted,
-        ),
+        # Includes cancelled and postponed visits: the participant would otherwise come for nothing.
+        "unseen_change": and_(is_imminent, ~Visit.is_seen, ~Visit.is_contacted),
         "reschedule_request": and_(IS_OPEN, HAS_RESCHEDULE_REQUEST, now < VISIT_END),
         "missing_outcome": and_(IS_OPEN, Visit.starts_at < now, now >= VISIT_END),
     }

@@ -40,7 +40,9 @@ async def save_participant_reply(
         raise ConflictError("Visit has started", code="visit_closed")
     if is_repeated_reply(visit, reply) and visit.is_seen:
         return visit
-    visit = await writes.update_visit_row(db_session, visit, reply=reply, is_seen=True)
+    visit = await writes.update_visit_row(
+        db_session, visit, reply=reply, is_seen=True, superseded_starts_at=None
+    )
     audit_row = writes.build_visit_audit_row(
         visit,
         "confirm" if reply.kind == "confirmed" else "request_reschedule",
@@ -81,7 +83,7 @@ async def mark_visit_seen(
 ) -> None:
     visit = await get_visit(db_session, caller=participant, visit_id=visit_id, lock=True)
     if version == visit.version and not visit.is_seen:
-        await writes.update_visit_row(db_session, visit, is_seen=True)
+        await writes.update_visit_row(db_session, visit, is_seen=True, superseded_starts_at=None)
         await writes.record_change(db_session, visit, now=now)
 
 
@@ -91,6 +93,8 @@ async def mark_participant_contacted(
     visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
     check_version(visit, version)
     if not visit.is_contacted:
-        await writes.update_visit_row(db_session, visit, is_contacted=True)
+        await writes.update_visit_row(
+            db_session, visit, is_contacted=True, superseded_starts_at=None
+        )
         audit_row = writes.build_visit_audit_row(visit, "contact", actor=coordinator, now=now)
         await writes.record_change(db_session, visit, audit_rows=[audit_row], now=now)

@@ -93,6 +93,7 @@ def build_visit(
         reply=None,
         is_seen=False,
         is_contacted=False,
+        superseded_starts_at=None,
         next_reminder_at=None,
     )
     visit.next_reminder_at = get_next_reminder_time(visit, now)

@@ -87,6 +87,12 @@ def resolve_values(visit: VisitRecord, request: VisitUpdate, now: datetime) -> d
     return values
 
 
+def get_superseded_start(visit: VisitRecord, now: datetime) -> datetime | None:
+    """Return the value of superseded_starts_at once visit has been moved."""
+    starts = (visit.starts_at, visit.superseded_starts_at)
+    return min((start for start in starts if start is not None and start > now), default=None)
+
+
 def check_enrolment_active(enrolment_status: str) -> None:
     if enrolment_status != "active":
         raise ConflictError(f"Enrolment has status={enrolment_status}", code="enrolment_not_active")
@@ -118,8 +124,6 @@ def describe_instruction_changes(old: VisitRead, new: VisitRead) -> dict[str, li
 def get_appointment_event(
     old: VisitRead, new: VisitRead, changed_fields: list[str]
 ) -> NotificationEvent | None:
-    if new.status == "cancelled":
-        return "cancelled"
     if old.status == "cancelled" and new.status in OPEN_STATUSES:
         return "reinstated"
     if "starts_at" in changed_fields:
@@ -131,6 +135,9 @@ def describe_change(old: VisitRecord, new: VisitRecord) -> NotificationDetails |
     """Return the one notification that an edit causes, if any."""
     if new.enrolment_status != "active" or old.status == new.status == "cancelled":
         return None
+    if new.status == "cancelled":
+        # The participant knows the visit by its old values, whatever else the edit changes.
+        return describe_visit(old, "cancelled", changed_fields=[])
     changed = [name for name in APPOINTMENT_FIELDS if getattr(old, name) != getattr(new, name)]
     instruction_changes = describe_instruction_changes(old, new)
     if event := get_appointment_event(old, new, changed):

@@ -27,6 +27,12 @@ class Visit(Base):
         Index(None, "next_reminder_at", postgresql_where=text("next_reminder_at IS NOT NULL")),
         Index("ix_visits_open", "study_id", "starts_at", postgresql_where=IS_OPEN),
         Index("ix_visits_reschedule_requests", "study_id", postgresql_where=HAS_RESCHEDULE_REQUEST),
+        Index(
+            None,
+            "study_id",
+            "superseded_starts_at",
+            postgresql_where=text("superseded_starts_at IS NOT NULL"),
+        ),
         Index(None, "template_id", postgresql_where=text("template_id IS NOT NULL")),
     )
 
@@ -51,6 +57,8 @@ class Visit(Base):
     # Whether the participant opened, or was told by phone about, the latest notified change.
     is_seen: Mapped[bool]
     is_contacted: Mapped[bool]
+    # After an unacknowledged move, the earliest former start at which the participant may arrive.
+    superseded_starts_at: Mapped[datetime | None]
     # The earliest due time that has no notification row yet; null when none remains.
     next_reminder_at: Mapped[datetime | None]
     voided_at: Mapped[datetime | None]

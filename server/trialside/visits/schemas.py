@@ -143,4 +143,5 @@ class VisitRecord(VisitRead, VisitOwner):
     """A visit with the internal fields that writes need. Responses contain only VisitRead's."""
 
     is_contacted: bool
+    superseded_starts_at: datetime | None
     next_reminder_at: datetime | None

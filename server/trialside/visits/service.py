@@ -17,7 +17,7 @@ from trialside.notifications.service import (
 from trialside.reminders.schedule import get_next_reminder_time
 from trialside.reminders.service import record_overdue_reminders
 from trialside.visits import writes
-from trialside.visits.changes import describe_change, resolve_values
+from trialside.visits.changes import describe_change, get_superseded_start, resolve_values
 from trialside.visits.models import IS_OPEN, Visit
 from trialside.visits.queries import SELECT_RECORDS, get_visit
 from trialside.visits.schemas import VisitRecord, VisitUpdate
@@ -45,6 +45,8 @@ async def apply_values(
     }
     if "starts_at" in new_values or visit.status == "cancelled":
         state["reply"] = None
+    if "starts_at" in new_values:
+        state["superseded_starts_at"] = get_superseded_start(visit, now)
     if details is not None:
         state |= {"is_seen": False, "is_contacted": False}
     updated = await writes.update_visit_row(db_session, visit, **new_values, **state)
@@ -91,7 +93,7 @@ async def cancel_future_visits(
     """The caller must hold the enrolment's lock."""
     rows = await db_session.execute(
         SELECT_RECORDS.where(Visit.enrolment_id == enrolment_id, Visit.starts_at > now, IS_OPEN)
-        .order_by(Visit.starts_at)
+        .order_by(Visit.starts_at, Visit.id)
         .with_for_update(of=Visit, key_share=True)
     )
     for visit in map(VisitRecord.from_row, rows.all()):
