@@ -1,4 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import {
   enterText,
@@ -218,6 +223,18 @@ describe('Instruction Editor', () => {
     await submitForm(textsByLabel, 'Done');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('closes the question before the editor on a discard', async () => {
+    await renderInstructionEditor();
+    await pressButton('Close');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard changes' }));
+
+    expect(screen.queryByText('Keep editing')).toBeNull();
+    await waitForElementToBeRemoved(() =>
+      screen.getByLabelText('What should they do?'),
+    );
   });
 
   test('asks before discarding typed text', async () => {

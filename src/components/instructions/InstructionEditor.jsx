@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../utils/textRules';
-import { Button, Dialog, FormTextField } from '../common';
+import { Button, Dialog, FormTextField, runAfterDismissal } from '../common';
 import DurationInput from '../forms/DurationInput';
 import ReminderPreview from './ReminderPreview';
 
@@ -16,6 +16,11 @@ const NEW_INSTRUCTION = { text: '', remindOffsetMin: 1440 };
 // useConfirm cannot be used here: iOS presents only a dialog's own child over it.
 const DiscardDialog = ({ visible, onDiscard, onDismiss }) => {
   const { t } = useTranslation();
+  const discardEdits = () => {
+    onDismiss();
+    runAfterDismissal(onDiscard);
+  };
+
   return (
     <Dialog
       visible={visible}
@@ -27,7 +32,7 @@ const DiscardDialog = ({ visible, onDiscard, onDismiss }) => {
           <Button
             variant="danger"
             label={t('common.unsaved.discard')}
-            onPress={onDiscard}
+            onPress={discardEdits}
           />
           <Button
             variant="outline"
