@@ -57,7 +57,7 @@ async def save_participant_reply(
 async def decline_reschedule_request(
     db_session: AsyncSession, *, coordinator: Caller, visit_id: UUID, note: str, now: datetime
 ) -> VisitRecord:
-    visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
+    visit = await writes.lock_and_reload_visit(db_session, caller=coordinator, visit_id=visit_id)
     reply = VisitReply(kind="reschedule_declined", note=note, created_at=now)
     if is_repeated_reply(visit, reply):
         return visit

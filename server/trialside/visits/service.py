@@ -106,7 +106,7 @@ async def void_visit(
     db_session: AsyncSession, *, coordinator: Caller, visit_id: UUID, reason: str, now: datetime
 ) -> None:
     """Hide a visit that was entered in error, redact its notifications and send a correction."""
-    visit = await get_visit(db_session, caller=coordinator, visit_id=visit_id, lock=True)
+    visit = await writes.lock_and_reload_visit(db_session, caller=coordinator, visit_id=visit_id)
     await writes.update_visit_row(
         db_session,
         visit,

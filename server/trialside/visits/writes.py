@@ -25,6 +25,7 @@ from trialside.notifications.service import (
 )
 from trialside.outbox.service import INSERT_OUTBOX_MESSAGES
 from trialside.visits.models import Instruction, Visit
+from trialside.visits.queries import get_visit
 from trialside.visits.schemas import VisitOwner, VisitRecord
 
 STORED_FIELDS = set(VisitRecord.model_fields) & set(Visit.__table__.c.keys())
@@ -66,6 +67,17 @@ def build_instruction_rows(visits: Sequence[VisitRecord]) -> list[dict[str, Any]
         for visit in visits
         for position, instruction in enumerate(visit.instructions)
     ]
+
+
+async def lock_and_reload_visit(
+    db_session: AsyncSession, *, caller: Caller, visit_id: UUID
+) -> VisitRecord:
+    """Lock the visit for a write that checks no version.
+
+    A statement that waits for a lock rereads the locked rows, but not their instructions.
+    """
+    await get_visit(db_session, caller=caller, visit_id=visit_id, lock=True)
+    return await get_visit(db_session, caller=caller, visit_id=visit_id)
 
 
 async def insert_visits(db_session: AsyncSession, visits: Sequence[VisitRecord]) -> set[UUID]:
