@@ -7,7 +7,7 @@ from tests.support.factories import get_error, get_field_errors, read_json
 REGISTRATION = {"email": "mira@example.org", "password": PASSWORD, "displayName": "Mira Okafor"}
 
 
-def register(client, **fields):
+def register_participant(client, **fields):
     return client.post("/auth/register", json={**REGISTRATION, **fields})
 
 
@@ -16,14 +16,17 @@ def sign_in(client, email, password=PASSWORD):
 
 
 def test_registration_returns_a_token_for_the_new_profile(client):
-    body = read_json(register(client), 201)
+    body = read_json(register_participant(client), 201)
     account = Account(client, user_id=None, email=None, token=body["accessToken"])
 
     assert read_json(account.get("/me")) == body["user"]
 
 
 def test_registration_never_creates_a_coordinator(client):
-    assert read_json(register(client, role="coordinator"), 201)["user"]["role"] == "participant"
+    assert (
+        read_json(register_participant(client, role="coordinator"), 201)["user"]["role"]
+        == "participant"
+    )
 
 
 def test_token_carries_subject_role_and_session_id(coordinator):
@@ -34,9 +37,9 @@ def test_token_carries_subject_role_and_session_id(coordinator):
 
 
 def test_email_is_unique_regardless_of_case(client):
-    register(client)
+    register_participant(client)
 
-    assert get_error(register(client, email="MIRA@Example.org")) == (409, "email_taken")
+    assert get_error(register_participant(client, email="MIRA@Example.org")) == (409, "email_taken")
 
 
 @pytest.mark.parametrize(
@@ -52,11 +55,11 @@ def test_email_is_unique_regardless_of_case(client):
     ],
 )
 def test_registration_names_the_invalid_field(client, field, value, expected):
-    assert get_field_errors(register(client, **{field: value})) == {field: expected}
+    assert get_field_errors(register_participant(client, **{field: value})) == {field: expected}
 
 
 def test_validation_error_omits_the_password(client):
-    assert "hunter2" not in register(client, password="hunter2").text
+    assert "hunter2" not in register_participant(client, password="hunter2").text
 
 
 def test_sign_in_ignores_case_and_spaces_in_the_email(client, new_participant):
@@ -66,7 +69,7 @@ def test_sign_in_ignores_case_and_spaces_in_the_email(client, new_participant):
 
 
 def test_sign_in_accepts_a_decomposed_form_of_the_password(client):
-    register(client, password="contrase\u00f1a larga")
+    register_participant(client, password="contrase\u00f1a larga")
 
     assert sign_in(client, REGISTRATION["email"], "contrasen\u0303a larga").status_code == 200
 

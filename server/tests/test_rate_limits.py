@@ -78,11 +78,11 @@ def test_successful_sign_ins_are_not_counted(new_participant):
 
 
 def test_a_clinic_registers_many_participants_from_one_address(client):
-    def register(index):
+    def register_participant(index):
         body = {"email": f"p{index}@example.org", "password": PASSWORD, "displayName": "P"}
         return client.post("/auth/register", json=body).status_code
 
-    assert {register(index) for index in range(15)} == {201}
+    assert {register_participant(index) for index in range(15)} == {201}
 
 
 @pytest.mark.parametrize(

@@ -20,12 +20,12 @@ def get_team(coordinator, study):
     return read_json(coordinator.get(f"/studies/{study['id']}/team"))
 
 
-def register(client, code, email=EMAIL):
+def register_coordinator(client, code, email=EMAIL):
     body = {"email": email, "code": code, "password": PASSWORD, "displayName": "Sam Ito"}
     return client.post("/invitations/register", json=body)
 
 
-def redeem(account, code):
+def redeem_invitation(account, code):
     return account.post("/invitations/redeem", json={"code": code})
 
 
@@ -36,7 +36,7 @@ def remove_member(coordinator, study, member):
 def test_invited_address_registers_as_a_member(client, coordinator, study):
     code = invite_email(coordinator, study, EMAIL)
 
-    user = read_json(register(client, code), 201)["user"]
+    user = read_json(register_coordinator(client, code), 201)["user"]
 
     team = get_team(coordinator, study)
     assert user["role"] == "coordinator"
@@ -47,20 +47,22 @@ def test_invited_address_registers_as_a_member(client, coordinator, study):
 def test_code_ignores_case_spaces_and_hyphens(coordinator, study, other_coordinator):
     code = invite_email(coordinator, study, other_coordinator.email.upper())
 
-    assert read_json(redeem(other_coordinator, f" {code[:4]}-{code[4:]} ".lower())) == study
+    assert (
+        read_json(redeem_invitation(other_coordinator, f" {code[:4]}-{code[4:]} ".lower())) == study
+    )
 
 
 def test_code_is_refused_for_another_address(client, coordinator, study):
     code = invite_email(coordinator, study, EMAIL)
 
-    assert get_field_errors(register(client, code, "other@example.org")) == INVALID_CODE
+    assert get_field_errors(register_coordinator(client, code, "other@example.org")) == INVALID_CODE
 
 
 def test_code_expires_after_seven_days(client, clock, coordinator, study):
     code = invite_email(coordinator, study, EMAIL)
     clock.advance(days=7)
 
-    assert get_error(register(client, code)) == (410, "code_expired")
+    assert get_error(register_coordinator(client, code)) == (410, "code_expired")
 
 
 def test_code_is_not_stored(database, coordinator, study):
@@ -72,7 +74,7 @@ def test_code_is_not_stored(database, coordinator, study):
 def test_repeated_redemption_succeeds(coordinator, study, other_coordinator):
     code = add_colleague(coordinator, study, other_coordinator)
 
-    assert read_json(redeem(other_coordinator, code)) == study
+    assert read_json(redeem_invitation(other_coordinator, code)) == study
 
 
 def test_registration_with_an_existing_account_keeps_the_code(
@@ -80,15 +82,18 @@ def test_registration_with_an_existing_account_keeps_the_code(
 ):
     code = invite_email(coordinator, study, other_coordinator.email)
 
-    assert get_error(register(client, code, other_coordinator.email)) == (409, "email_taken")
-    assert read_json(redeem(other_coordinator, code)) == study
+    assert get_error(register_coordinator(client, code, other_coordinator.email)) == (
+        409,
+        "email_taken",
+    )
+    assert read_json(redeem_invitation(other_coordinator, code)) == study
 
 
 def test_new_invitation_voids_the_earlier_code(client, coordinator, study):
     earlier_code = invite_email(coordinator, study, EMAIL)
     invite_email(coordinator, study, EMAIL)
 
-    assert get_field_errors(register(client, earlier_code)) == INVALID_CODE
+    assert get_field_errors(register_coordinator(client, earlier_code)) == INVALID_CODE
     assert len(get_team(coordinator, study)["invitations"]) == 1
 
 
@@ -97,7 +102,7 @@ def test_cancelled_invitation_voids_its_code(client, coordinator, study):
 
     coordinator.delete(f"/studies/{study['id']}/invitations/{invitation['id']}")
 
-    assert get_field_errors(register(client, read_latest_code(client))) == INVALID_CODE
+    assert get_field_errors(register_coordinator(client, read_latest_code(client))) == INVALID_CODE
 
 
 def test_repeated_create_sends_one_mail(gateways, coordinator, study):
@@ -132,7 +137,7 @@ def test_retry_after_failed_mail_sends_a_valid_code(client, gateways, coordinato
 
     read_json(post_invitation(coordinator, study, EMAIL, id=invitation_id), 201)
 
-    assert register(client, read_latest_code(client)).status_code == 201
+    assert register_coordinator(client, read_latest_code(client)).status_code == 201
 
 
 @pytest.mark.parametrize("gateways", [Gateways()])
@@ -181,7 +186,7 @@ def test_removed_member_cannot_reuse_their_code(coordinator, study, other_coordi
     code = add_colleague(coordinator, study, other_coordinator)
     remove_member(coordinator, study, other_coordinator)
 
-    assert get_field_errors(redeem(other_coordinator, code)) == INVALID_CODE
+    assert get_field_errors(redeem_invitation(other_coordinator, code)) == INVALID_CODE
 
 
 def test_removal_voids_the_invitations_that_the_member_sent(
@@ -192,7 +197,7 @@ def test_removal_voids_the_invitations_that_the_member_sent(
 
     remove_member(coordinator, study, other_coordinator)
 
-    assert get_field_errors(register(client, code)) == INVALID_CODE
+    assert get_field_errors(register_coordinator(client, code)) == INVALID_CODE
 
 
 def test_last_member_cannot_be_removed(coordinator, study):

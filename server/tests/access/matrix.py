@@ -7,7 +7,8 @@ from uuid import uuid4
 from tests.support.accounts import PASSWORD
 from tests.support.documents import REVISED_PDF
 from tests.support.factories import build_enrolment, build_study
-from tests.support.records import build_faq, build_template
+from tests.support.records import build_faq
+from tests.support.visits import build_template
 
 # The request passed authorization and ended with the route's own status.
 ALLOWED = "allowed"
@@ -157,7 +158,9 @@ MATRIX = {
     "POST /notifications/read-all": Entry(ANY_PARTICIPANT),
     "POST /notifications/{notification_id}/read": Entry(OWNER),
     "GET /visit-templates": Entry(TEAM, build_study_query),
-    "POST /visit-templates": Entry(TEAM, build_json(lambda ids: build_template(ids.study_id))),
+    "POST /visit-templates": Entry(
+        TEAM, build_json(lambda ids: build_template({"id": ids.study_id}))
+    ),
     "PATCH /visit-templates/{template_id}": Entry(TEAM, {"title": "Renamed"}),
     "DELETE /visit-templates/{template_id}": Entry(TEAM),
     "GET /action-items": Entry(TEAM, build_study_query),

@@ -1,4 +1,3 @@
-from uuid import uuid4
 
 from tests.support.documents import create_document, remove_document
 from tests.support.factories import (
@@ -11,24 +10,13 @@ from tests.support.factories import (
     read_json,
     update_visit,
 )
+from tests.support.visits import build_template
 
 UNAVAILABLE = {"directionsDocId": "document_unavailable"}
 
 
 def post_template(coordinator, study, **fields):
-    template = {
-        "id": str(uuid4()),
-        "studyId": study["id"],
-        "title": "Baseline",
-        "dayOffset": 0,
-        "windowBeforeDays": 0,
-        "windowAfterDays": 0,
-        "startTime": "09:00",
-        "durationMin": 60,
-        "location": "Riverside Clinic",
-        **fields,
-    }
-    return coordinator.post("/visit-templates", json=template)
+    return coordinator.post("/visit-templates", json=build_template(study, **fields))
 
 
 def test_a_visit_links_a_document_of_its_participant(coordinator, visit, personal_document):

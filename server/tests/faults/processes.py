@@ -6,22 +6,10 @@ import shutil
 import signal
 import socket
 import subprocess
-import time
 from pathlib import Path
 
 from dev.databases import SERVER_DIRECTORY
-
-WAIT_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.05
-
-
-def wait_until(get_result, description):
-    """Return the first truthy result of get_result."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not (result := get_result()):
-        assert time.monotonic() < deadline, f"Timed out waiting until {description}"
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return result
+from tests.support.concurrency import wait_until
 
 
 def is_port_open(port):

@@ -11,9 +11,9 @@ from pydantic import SecretStr
 from websockets.sync.client import connect
 
 from tests.conftest import TOKEN_SECRET
-from tests.faults.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.support import factories
 from tests.support.accounts import Account, get_password_hash
+from tests.support.concurrency import WAIT_TIMEOUT_SECONDS, wait_until
 from trialside.accounts.tokens import TokenClaims, encode_access_token
 
 

@@ -3,8 +3,8 @@ import json
 import pytest
 
 from tests.conftest import TOKEN_SECRET
-from tests.faults.processes import wait_until
 from tests.support.accounts import PASSWORD
+from tests.support.concurrency import wait_until
 from tests.support.factories import create_enrolment
 
 VISIT_TITLE = "HIV viral load"

@@ -4,8 +4,8 @@ import httpx2
 import pytest
 from websockets.exceptions import ConnectionClosed
 
-from tests.faults.processes import wait_until
 from tests.faults.scenario import receive_event
+from tests.support.concurrency import wait_until
 from tests.support.factories import get_error
 
 

@@ -9,7 +9,7 @@ from trialside.visit_templates.models import VisitTemplate
 SATURDAY, SUNDAY = date(2027, 3, 6), date(2027, 3, 7)
 
 
-def propose(baseline_date, *, before=0, after=0, start_time="09:00"):
+def build_proposal(baseline_date, *, before=0, after=0, start_time="09:00"):
     template = VisitTemplate(
         id=uuid4(),
         title="Baseline",
@@ -36,7 +36,7 @@ def propose(baseline_date, *, before=0, after=0, start_time="09:00"):
 def test_weekend_date_moves_to_the_nearest_weekday_in_its_window(
     target_date, before, after, expected_day
 ):
-    visit = propose(target_date, before=before, after=after)
+    visit = build_proposal(target_date, before=before, after=after)
 
     assert (visit.date.day, visit.is_moved_from_weekend, visit.is_weekend) == (
         expected_day,
@@ -46,16 +46,16 @@ def test_weekend_date_moves_to_the_nearest_weekday_in_its_window(
 
 
 def test_weekend_date_without_a_weekday_in_its_window_is_flagged():
-    visit = propose(SATURDAY, after=1)
+    visit = build_proposal(SATURDAY, after=1)
 
     assert (visit.date, visit.is_moved_from_weekend, visit.is_weekend) == (SATURDAY, False, True)
 
 
 @pytest.mark.parametrize("dst_date", [date(2027, 3, 28), date(2027, 10, 31)])
 def test_skipped_or_repeated_clock_time_has_no_instant(dst_date):
-    assert propose(dst_date, start_time="02:30").starts_at is None
+    assert build_proposal(dst_date, start_time="02:30").starts_at is None
 
 
 @pytest.mark.parametrize(("start_time", "expected"), [("08:59", True), ("09:01", False)])
 def test_past_time_is_flagged(start_time, expected):
-    assert propose(date(2027, 3, 1), start_time=start_time).is_past is expected
+    assert build_proposal(date(2027, 3, 1), start_time=start_time).is_past is expected

@@ -39,7 +39,7 @@ def template(coordinator, study):
     return create_template(coordinator, study)
 
 
-def propose(coordinator, enrolment):
+def list_proposed_visits(coordinator, enrolment):
     path = f"/enrolments/{enrolment['id']}/schedule-proposal"
     return list_items(coordinator, path, baselineDate=str(BASELINE_DATE))
 
@@ -47,7 +47,7 @@ def propose(coordinator, enrolment):
 def build_bookings(coordinator, enrolment):
     return [
         {"id": str(uuid4()), "templateId": item["templateId"], "startsAt": item["startsAt"]}
-        for item in propose(coordinator, enrolment)
+        for item in list_proposed_visits(coordinator, enrolment)
     ]
 
 
@@ -144,11 +144,11 @@ def test_editing_or_deleting_a_template_leaves_booked_visits(coordinator, partic
 @pytest.mark.usefixtures("template")
 def test_template_is_already_booked_until_its_visit_is_cancelled(coordinator, participant):
     [visit] = book_proposal(coordinator, participant)
-    [before] = propose(coordinator, participant.enrolment)
+    [before] = list_proposed_visits(coordinator, participant.enrolment)
 
     update_visit(coordinator, visit, status="cancelled")
 
-    [after] = propose(coordinator, participant.enrolment)
+    [after] = list_proposed_visits(coordinator, participant.enrolment)
     assert (before["isAlreadyBooked"], after["isAlreadyBooked"]) == (True, False)
 
 

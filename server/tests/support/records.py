@@ -8,6 +8,7 @@ from sqlalchemy import text
 from tests.support.documents import create_document
 from tests.support.factories import create_enrolment, create_visit, list_items, read_json
 from tests.support.mail import add_colleague, post_invitation
+from tests.support.visits import create_template
 
 
 @dataclass(frozen=True)
@@ -25,18 +26,6 @@ class RecordIds:
     faq_id: str
     invitation_id: str
     user_id: str
-
-
-def build_template(study_id):
-    return {
-        "id": str(uuid4()),
-        "studyId": study_id,
-        "title": "Baseline",
-        "dayOffset": 0,
-        "startTime": "09:00",
-        "durationMin": 60,
-        "location": "Room 2",
-    }
 
 
 def build_faq(study_id):
@@ -59,13 +48,12 @@ def create_participant_records(coordinator, study, participant):
 
 def create_records(coordinator, study, participant, colleague):
     add_colleague(coordinator, study, colleague)
-    template = coordinator.post("/visit-templates", json=build_template(study["id"]))
     faq = coordinator.post("/faqs", json=build_faq(study["id"]))
     invitation = post_invitation(coordinator, study, "invited@example.org")
     return RecordIds(
         study_id=study["id"],
         invited_enrolment_id=create_enrolment(coordinator, study)["id"],
-        template_id=read_json(template, 201)["id"],
+        template_id=create_template(coordinator, study)["id"],
         faq_id=read_json(faq, 201)["id"],
         invitation_id=read_json(invitation, 201)["id"],
         user_id=colleague.id,

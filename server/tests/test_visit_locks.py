@@ -1,4 +1,4 @@
-"""Removing a document writes many visits, and must not deadlock with others that do."""
+"""Requests that wait for the same visit's lock."""
 
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
@@ -6,21 +6,28 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from tests.faults.processes import wait_until
-from tests.support.factories import create_visit, read_json
-from tests.support.visits import create_template
+from tests.support.concurrency import wait_until
+from tests.support.documents import create_document
+from tests.support.factories import create_visit, list_items, patch_visit, read_json
+from tests.support.visits import create_template, get_visit, post_action
 
 COUNT_BLOCKED_BACKENDS = text("""
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
 """)
 LOCK_VISIT = text("SELECT FROM visits WHERE id = :id FOR UPDATE")
+NEW_INSTRUCTIONS = [{"text": "Eat as usual.", "remindOffsetMin": 60}]
+
+
+@pytest.fixture
+def document(coordinator, study):
+    return create_document(coordinator, study)
 
 
 @pytest.fixture
 def queue_behind_visit(engine, database):
     def send_requests(visit, *senders):
-        """Block each request in turn on visit's lock, release it, and return the statuses."""
+        """Block each request in turn on visit's lock, release it, and return the responses."""
         futures = []
         with ThreadPoolExecutor() as executor, engine.connect() as blocker:
             blocker.execution_options(isolation_level="READ COMMITTED")
@@ -31,12 +38,12 @@ def queue_behind_visit(engine, database):
                     lambda: database.scalar(COUNT_BLOCKED_BACKENDS) == len(futures),
                     "the request is blocked",
                 )
-        return [future.result().status_code for future in futures]
+        return [future.result() for future in futures]
 
     return send_requests
 
 
-def test_removal_and_template_deletion_both_succeed(
+def test_document_removal_and_template_deletion_both_succeed(
     coordinator, study, participant, document, queue_behind_visit
 ):
     template = create_template(coordinator, study, directionsDocId=document["id"])
@@ -45,16 +52,16 @@ def test_removal_and_template_deletion_both_succeed(
     path = f"/enrolments/{participant.enrolment['id']}/schedule"
     [visit] = read_json(coordinator.post(path, json=schedule), 201)["items"]
 
-    statuses = queue_behind_visit(
+    responses = queue_behind_visit(
         visit,
         lambda: coordinator.delete(f"/documents/{document['id']}"),
         lambda: coordinator.delete(f"/visit-templates/{template['id']}"),
     )
 
-    assert statuses == [204, 204]
+    assert [response.status_code for response in responses] == [204, 204]
 
 
-def test_removal_and_withdrawal_both_succeed(
+def test_document_removal_and_withdrawal_both_succeed(
     database, coordinator, participant, document, queue_behind_visit
 ):
     later_visit, _ = [
@@ -65,10 +72,37 @@ def test_removal_and_withdrawal_both_succeed(
     database.execute(text("ANALYZE visits"))
     withdrawal_path = f"/enrolments/{participant.enrolment['id']}/withdraw"
 
-    statuses = queue_behind_visit(
+    responses = queue_behind_visit(
         later_visit,
         lambda: coordinator.delete(f"/documents/{document['id']}"),
         lambda: coordinator.post(withdrawal_path, json={"reason": "Moved abroad"}),
     )
 
-    assert statuses == [204, 200]
+    assert [response.status_code for response in responses] == [204, 200]
+
+
+def test_decline_returns_the_instructions_of_the_edit_that_it_waited_for(
+    coordinator, participant, visit, queue_behind_visit
+):
+    post_action(participant, visit, "reschedule-request", note="Any afternoon")
+
+    _, response = queue_behind_visit(
+        visit,
+        lambda: patch_visit(coordinator, visit, instructions=NEW_INSTRUCTIONS),
+        lambda: post_action(coordinator, visit, "reschedule-request/decline", note="No slots"),
+    )
+
+    assert read_json(response) == get_visit(coordinator, visit)
+
+
+def test_voiding_audits_the_instructions_of_the_edit_that_it_waited_for(
+    coordinator, study, visit, queue_behind_visit
+):
+    queue_behind_visit(
+        visit,
+        lambda: patch_visit(coordinator, visit, instructions=NEW_INSTRUCTIONS),
+        lambda: post_action(coordinator, visit, "void", reason="Wrong person"),
+    )
+
+    event = list_items(coordinator, "/audit-events", studyId=study["id"])[0]
+    assert [item["text"] for item in event["oldValues"]["instructions"]] == ["Eat as usual."]
