@@ -66,6 +66,6 @@ const timeZoneProjects = PROCESS_TIME_ZONES.map(timeZone => ({
 
 module.exports = {
   projects: [appProject, contractProject, ...timeZoneProjects],
-  // The first test of a file also pays for transforming the modules that load lazily.
+  // The first test of a file also transforms the modules that load lazily.
   testTimeout: 120000,
 };

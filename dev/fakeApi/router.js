@@ -1,6 +1,6 @@
 import { HttpError } from './errors';
-import { findSession } from './sessions';
 import { findById } from './rows';
+import { findSession } from './sessions';
 
 /** Returns the parameters of path under a pattern such as "/visits/:id", or null. */
 export const matchPath = (pattern, path) => {
@@ -10,7 +10,7 @@ export const matchPath = (pattern, path) => {
   return match && { ...match.groups };
 };
 
-const authenticate = (store, route, headers) => {
+const authenticateRequest = (store, route, headers) => {
   if (route.role === 'anonymous') {
     return {};
   }
@@ -55,7 +55,7 @@ const runRoute = (store, routes, { method, url, body, headers }) => {
     throw new Error(`The fake API has no route for ${method} ${path}`);
   }
   const data = route.handle(store, {
-    ...authenticate(store, route, headers),
+    ...authenticateRequest(store, route, headers),
     params: matchPath(route.path, path),
     query: Object.fromEntries(new URLSearchParams(queryString)),
     body: body ?? {},

@@ -1,19 +1,19 @@
-import { findSession, SESSION_CLOSE_CODE } from './sessions';
+import { SESSION_CLOSE_CODE, findSession } from './sessions';
 
 const READY_STATE = { connecting: 0, open: 1, closed: 3 };
 
 // A microtask rather than a timer, so that events arrive under Jest's fake timers.
-const defer = callback => Promise.resolve().then(callback);
+const deferCall = callback => Promise.resolve().then(callback);
 
 const createConnection = (store, socket) => {
   const connection = {
     session: null,
     send: message =>
-      defer(() => socket.onmessage?.({ data: JSON.stringify(message) })),
+      deferCall(() => socket.onmessage?.({ data: JSON.stringify(message) })),
     close: code => {
       if (store.sockets.delete(connection)) {
         socket.readyState = READY_STATE.closed;
-        defer(() => socket.onclose?.({ code }));
+        deferCall(() => socket.onclose?.({ code }));
       }
     },
   };
@@ -34,7 +34,7 @@ export const openSocket = (store, isOffline) => {
       connection.close(SESSION_CLOSE_CODE);
     }
   };
-  defer(() => {
+  deferCall(() => {
     if (isOffline()) {
       connection.close(1006);
     } else if (store.sockets.has(connection)) {

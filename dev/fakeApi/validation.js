@@ -92,7 +92,7 @@ export const parseBody = (body, schema, pathPrefix = '') => {
   return values;
 };
 
-export const parseInstructions = instructions => {
+const parseInstructions = instructions => {
   assertValid(instructions.length <= 20, 'too_long');
   return instructions.map((instruction, index) =>
     parseBody(

@@ -89,7 +89,7 @@ export const createCalendar = ({ storage }) => {
         state.events = state.events.filter(event => event.id !== id);
       }),
 
-    // Test controls.
+    // Test controls
     getState: read,
     /** Sets any of isGranted, isGrantedOnRequest, isFailing, calendars and events. */
     setState: changes => update(state => Object.assign(state, changes)),

@@ -15,7 +15,7 @@ export const createDownloader = ({ server, writeBytes }) => {
   let midwayGate = Promise.resolve();
   let shouldFailNext = false;
 
-  const transfer = async ({ url, headers, path, onProgress }, signal) => {
+  const transferBody = async ({ url, headers, path, onProgress }, signal) => {
     const shouldFail = shouldFailNext;
     shouldFailNext = false;
     const response = await axios.get(url, {
@@ -47,7 +47,7 @@ export const createDownloader = ({ server, writeBytes }) => {
         controller.signal.addEventListener('abort', () =>
           reject(new Error('canceled')),
         );
-        transfer(request, controller.signal).then(resolve, reject);
+        transferBody(request, controller.signal).then(resolve, reject);
       });
       return { result, cancel: () => controller.abort() };
     },

@@ -5,7 +5,7 @@ import { listKeys } from './storage';
 const PRIVATE_DIRECTORY = '/library/private';
 const EXPORTS_DIRECTORY = '/cache/exports';
 const KEY_PREFIX = 'file:';
-// Stored in place of base64 content, which never contains "<".
+// Stored instead of base64 content, which never contains "<".
 const DIRECTORY_MARKER = '<directory>';
 
 const getParent = path => path.slice(0, path.lastIndexOf('/'));

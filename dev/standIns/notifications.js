@@ -17,7 +17,7 @@ const INITIAL_STATE = {
 
 const withoutId = (items, id) => items.filter(item => item.id !== id);
 
-const deliver = (state, { id, title, body, data }) => {
+const deliverNotification = (state, { id, title, body, data }) => {
   if (state.isGranted && state.channelName) {
     const notification = { id, title, body, data };
     state.displayed = [...withoutId(state.displayed, id), notification];
@@ -31,7 +31,7 @@ const fireDueTriggers = (state, { includeInexact }) => {
       isArmed && timestamp <= Date.now() && (isExact || includeInexact),
   );
   state.triggers = state.triggers.filter(item => !dueTriggers.includes(item));
-  dueTriggers.forEach(trigger => deliver(state, trigger));
+  dueTriggers.forEach(trigger => deliverNotification(state, trigger));
 };
 
 const addTrigger = (state, trigger) => {
@@ -74,41 +74,44 @@ export const createNotifications = ({ storage }) => {
   );
   let pressListener = null;
 
-  const update = change =>
+  const updateState = change =>
     storedState.update(state => {
       fireDueTriggers(state, { includeInexact: false });
       return change(state);
     });
 
   return {
-    getPermissions: async () => update(toPermissions),
+    getPermissions: async () => updateState(toPermissions),
     requestPermission: async () =>
-      update(state => {
+      updateState(state => {
         state.requestCount += 1;
         state.isGranted = state.isGranted || state.isGrantedOnRequest;
         return toPermissions(state);
       }),
     openExactAlarmSettings: async () =>
-      update(state => (state.exactAlarmSettingsOpenCount += 1)),
-    prepareChannel: async name => update(state => (state.channelName = name)),
+      updateState(state => (state.exactAlarmSettingsOpenCount += 1)),
+    prepareChannel: async name =>
+      updateState(state => (state.channelName = name)),
     listTriggers: async () =>
-      update(state => state.triggers.map(toListedTrigger)),
+      updateState(state => state.triggers.map(toListedTrigger)),
     scheduleTrigger: async trigger =>
-      update(state => addTrigger(state, trigger)),
+      updateState(state => addTrigger(state, trigger)),
     cancelTrigger: async id =>
-      update(state => (state.triggers = withoutId(state.triggers, id))),
-    listDisplayed: async () => update(state => state.displayed),
+      updateState(state => (state.triggers = withoutId(state.triggers, id))),
+    listDisplayed: async () => updateState(state => state.displayed),
     display: async notification =>
-      update(state => deliver(state, notification)),
+      updateState(state => deliverNotification(state, notification)),
     cancelDisplayed: async id =>
-      update(state => (state.displayed = withoutId(state.displayed, id))),
+      updateState(state => (state.displayed = withoutId(state.displayed, id))),
     cancelAll: async () =>
-      update(state => Object.assign(state, { triggers: [], displayed: [] })),
+      updateState(state =>
+        Object.assign(state, { triggers: [], displayed: [] }),
+      ),
     subscribeToPresses: listener => {
       pressListener = listener;
       const { pendingPress } = storedState.read();
       if (pendingPress) {
-        update(state => (state.pendingPress = null));
+        updateState(state => (state.pendingPress = null));
         listener(pendingPress);
       }
       return () => {
@@ -116,19 +119,21 @@ export const createNotifications = ({ storage }) => {
       };
     },
 
-    // Test controls.
-    getState: () => update(state => state),
+    // Test controls
+    getState: () => updateState(state => state),
     /** Sets any of isGranted, isGrantedOnRequest and canScheduleExact. */
     setPermissions: permissions =>
-      update(state => Object.assign(state, permissions)),
+      updateState(state => Object.assign(state, permissions)),
     deliverLateTriggers: () =>
-      update(state => fireDueTriggers(state, { includeInexact: true })),
+      updateState(state => fireDueTriggers(state, { includeInexact: true })),
     /** A force stop cancels the alarms while notifee still lists the triggers. */
     disarmTriggers: () =>
-      update(state => state.triggers.forEach(item => (item.isArmed = false))),
+      updateState(state =>
+        state.triggers.forEach(item => (item.isArmed = false)),
+      ),
     /** Before the app has subscribed, the press is kept for it, as on a cold start. */
     press: ({ id, data }) => {
-      update(state => {
+      updateState(state => {
         state.displayed = withoutId(state.displayed, id);
         state.pendingPress = pressListener ? null : data;
       });

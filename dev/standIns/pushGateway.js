@@ -18,7 +18,7 @@ export const createPushGateway = () => {
       await recordCall({ method: 'unregister' });
     },
 
-    // Test controls.
+    // Test controls
     getCalls: () => [...calls],
     /** Sets any of isAvailable, error and delay (a promise that calls wait for). */
     setBehaviour: changes => Object.assign(behaviour, changes),

@@ -14,7 +14,7 @@ const runSql = (database, sql, params = []) => {
   return { rows, rowsAffected: database.getRowsModified() };
 };
 
-/** Keeps an in-memory sql.js database in step with the stored `file`. */
+/** Keeps an in-memory sql.js database in sync with the stored `file`. */
 const createPager = ({ Database, file, encryptionKey }) => {
   let database = new Database();
   let loadedContent = '';
@@ -26,7 +26,7 @@ const createPager = ({ Database, file, encryptionKey }) => {
     database.run(`PRAGMA foreign_keys = ${pragma.foreign_keys}`);
   };
 
-  const load = () => {
+  const loadDatabase = () => {
     const content = file.read() ?? '';
     if (content === loadedContent) {
       return;
@@ -42,7 +42,7 @@ const createPager = ({ Database, file, encryptionKey }) => {
     loadedContent = content;
   };
 
-  const save = () => {
+  const saveDatabase = () => {
     keepForeignKeys(() => {
       const bytes = encodeBase64(database.export());
       loadedContent = JSON.stringify({ encryptionKey, bytes });
@@ -52,8 +52,8 @@ const createPager = ({ Database, file, encryptionKey }) => {
   };
 
   return {
-    load,
-    save,
+    load: loadDatabase,
+    save: saveDatabase,
     run: (sql, params) => runSql(database, sql, params),
     close: () => database.close(),
   };

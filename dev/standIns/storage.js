@@ -17,7 +17,7 @@ export const createMemoryStorage = () => {
 export const listKeys = storage =>
   Array.from({ length: storage.length }, (_, index) => storage.key(index));
 
-/** Leaves what an iOS reinstall leaves of the app's data: the keychain. */
+/** Removes everything but the keychain, as an iOS reinstall does. */
 export const simulateReinstall = storage =>
   listKeys(storage)
     .filter(key => !key.startsWith(KEYCHAIN_PREFIX))

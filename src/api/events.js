@@ -20,7 +20,7 @@ const getReconnectDelay = failureCount => {
  * @param {Function} options.onInvalidate Called with the names of the changed resources.
  * @param {Function} options.onDisconnect Called when a connection fails or drops.
  * @param {Function} options.onUnauthorized Called when the server refuses accessToken.
- * @returns {Function} Closes the socket for good.
+ * @returns {Function} Closes the socket permanently.
  */
 export const subscribeToEvents = ({
   server,

@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['Faq']} Faq */
+/** @typedef {import('./schema').components['schemas']['FaqRead']} Faq */
 
 /**
  * @param {string} [studyId] Omitted by a participant, who gets the FAQs of all their studies.

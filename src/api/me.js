@@ -6,7 +6,3 @@ export const fetchMe = async http => (await http.get('/me')).data;
 /** @returns {Promise<Schemas['Me']>} */
 export const updateMe = async (http, changes) =>
   (await http.patch('/me', changes)).data;
-
-/** Rejects with code 'wrong_password' unless password is the account's. */
-export const verifyPassword = (http, password) =>
-  http.post('/me/verify-password', { password });

@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['Visit']} Visit */
+/** @typedef {import('./schema').components['schemas']['VisitRead']} Visit */
 
 /**
  * Fetches the participant's whole visit list.

@@ -1,4 +1,8 @@
-import { changePassword, revokeOtherSessions } from '../api/accountSecurity';
+import {
+  changePassword,
+  revokeOtherSessions,
+  verifyPassword,
+} from '../api/accountSecurity';
 import { useAccountMutation } from './useAccountMutation';
 
 export const useChangePassword = () =>
@@ -6,3 +10,7 @@ export const useChangePassword = () =>
 
 export const useRevokeOtherSessions = () =>
   useAccountMutation({ mutationFn: revokeOtherSessions });
+
+/** Returns a mutation that takes the password and rejects if it is wrong. */
+export const useVerifyPassword = () =>
+  useAccountMutation({ mutationFn: verifyPassword });

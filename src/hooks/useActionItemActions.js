@@ -32,7 +32,7 @@ export const useActionItemActions = ({ studyId, item, name, onDecline }) => {
     updateVisit.mutateAsync({ id, version, status }).then(showSaved, showError);
   const setContacted = () =>
     markContacted.mutateAsync({ id, version }).then(showSaved, showError);
-  const reissue = () =>
+  const reissueAndOpenParticipant = () =>
     reissueCode
       .mutateAsync({ id: enrolmentId })
       .then(openParticipant, showError);
@@ -64,7 +64,7 @@ export const useActionItemActions = ({ studyId, item, name, onDecline }) => {
       createAction('openVisit', 'calendar-outline', openVisit),
     ],
     expiring_code: [
-      createEdit('reissue', 'key-outline', reissue),
+      createEdit('reissue', 'key-outline', reissueAndOpenParticipant),
       createAction('openParticipant', 'person-outline', openParticipant),
     ],
   };

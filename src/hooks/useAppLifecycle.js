@@ -8,14 +8,14 @@ import { getSessionStore } from '../services/session';
 export const useAppLifecycle = () => {
   const platform = usePlatform();
   useEffect(() => {
-    const refresh = () => {
+    const refreshStores = () => {
       getLocaleStore(platform).refresh();
       getSessionStore(platform).restore();
     };
-    refresh();
+    refreshStores();
     return platform.appState.subscribe(state => {
       if (state === 'active') {
-        refresh();
+        refreshStores();
       }
     });
   }, [platform]);

@@ -12,9 +12,9 @@ import {
   runCalendarSync,
 } from '../services/sync/calendarSync';
 import { refetchSyncInputs } from '../services/sync/syncInputs';
-import { useSyncContext } from './useDeviceSync';
 import { usePreference } from './usePreference';
 import { useStoreState } from './useStoreState';
+import { useSyncContext } from './useSyncContext';
 
 /** Returns the calendar settings, the sync status and actions that resolve to the new status. */
 export const useCalendarSync = () => {

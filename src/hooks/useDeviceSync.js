@@ -1,19 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
-import { useAccount } from '../contexts/AccountContext';
-import { usePlatform } from '../contexts/PlatformContext';
 import { syncDevice } from '../services/deviceSync';
 import { useFormatters } from './useFormatters';
 import { useMe } from './useMe';
 import { useNotifications } from './useNotifications';
 import { useOwnVisits } from './useOwnVisits';
-
-/** Returns the `context` parameter of the sync services. */
-export const useSyncContext = () => {
-  const platform = usePlatform();
-  const account = useAccount();
-  return useMemo(() => ({ platform, account }), [platform, account]);
-};
+import { useSyncContext } from './useSyncContext';
 
 /** Syncs on launch, on foreground, after each fetch of the visits and on any other input's change. */
 export const useDeviceSync = () => {
@@ -24,10 +16,10 @@ export const useDeviceSync = () => {
   const formatters = useFormatters();
 
   useEffect(() => {
-    syncDevice(context, { shouldRearm: true });
+    syncDevice(context, { shouldReschedule: true });
     return context.platform.appState.subscribe(state => {
       if (state === 'active') {
-        syncDevice(context, { shouldRearm: true });
+        syncDevice(context, { shouldReschedule: true });
       }
     });
   }, [context]);

@@ -1,7 +1,8 @@
+import { toggleItem } from '../utils/collections';
 import { usePreference } from './usePreference';
 
 /**
- * Returns the instructions of visit that the participant has ticked off on this
+ * Returns the instructions of visit that the participant has checked on this
  * phone. A new visit version clears them, since preparation may need repeating.
  */
 export const useInstructionChecklist = visit => {
@@ -15,9 +16,7 @@ export const useInstructionChecklist = visit => {
   const toggleInstruction = instructionId =>
     setChecklist({
       version: visit.version,
-      checkedIds: checkedIds.includes(instructionId)
-        ? checkedIds.filter(id => id !== instructionId)
-        : [...checkedIds, instructionId],
+      checkedIds: toggleItem(checkedIds, instructionId),
     });
 
   return { checkedIds, toggleInstruction };

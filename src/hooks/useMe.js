@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { updateMe, verifyPassword } from '../api/me';
+import { updateMe } from '../api/me';
 import { useAccount } from '../contexts/AccountContext';
 import { getMeQuery, setMe } from '../services/queries/me';
 import { useAccountMutation } from './useAccountMutation';
@@ -20,7 +20,3 @@ export const useUpdateMe = () => {
     onSuccess: me => setMe(account, me),
   });
 };
-
-/** Returns a mutation that takes the password and rejects if it is wrong. */
-export const useVerifyPassword = () =>
-  useAccountMutation({ mutationFn: verifyPassword });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/common';
 import { usePlatform } from '../contexts/PlatformContext';
 
-/** Returns functions that open another app, and show a toast if the phone has none for the job. */
+/** Returns functions that open another app, and show a toast if the phone has no handler. */
 export const useOpenLink = () => {
   const { t } = useTranslation();
   const { links } = usePlatform();

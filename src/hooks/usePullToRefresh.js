@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Returns RefreshControl props that spin for the user's pull only, not for live updates. */
+/** Returns RefreshControl props that spin during a manual refresh only, not for live updates. */
 export const usePullToRefresh = refetch => {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = async () => {

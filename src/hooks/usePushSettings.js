@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { syncDevice } from '../services/deviceSync';
 import { getNotificationStatusStore } from '../services/sync/notificationSync';
-import { useSyncContext } from './useDeviceSync';
 import { useMe, useUpdateMe } from './useMe';
 import { usePreference } from './usePreference';
 import { useStoreState } from './useStoreState';
+import { useSyncContext } from './useSyncContext';
 
 export const OPT_IN_ANSWERED_PREFERENCE = 'isPushOptInAnswered';
 
-// Android does not tell a refusal from a permission that was never requested.
+// Android does not distinguish a refusal from a permission that was never requested.
 const REFUSAL_PREFERENCE = 'wasNotificationPermissionRefused';
 
 const requestPermission = async context => {
@@ -77,7 +77,7 @@ export const usePushProblem = () => {
   }
   if (status.hasFailed) {
     return describeProblem('failed', 'common.retry', () =>
-      syncDevice(context, { shouldRearm: true }),
+      syncDevice(context, { shouldReschedule: true }),
     );
   }
   return status.canScheduleExact

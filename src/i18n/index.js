@@ -16,5 +16,3 @@ i18n.use(initReactI18next).init({
   // Strings are rendered by Text, which does not interpret markup.
   interpolation: { escapeValue: false },
 });
-
-export default i18n;

@@ -4,8 +4,9 @@ import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMeQuery } from '../hooks/useMe';
 import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
 import ProfileLoadingScreen from '../screens/auth/ProfileLoadingScreen';
+import { getAccountPhase } from './accountPhase';
 import RootStack from './RootStack';
-import { SCREENS_BY_PHASE, getAccountPhase } from './accountPhases';
+import { SCREENS_BY_PHASE } from './screenMaps';
 
 /** Shows the screens of the signed-in account's role and enrolment status. */
 const AccountRouter = () => {

@@ -8,7 +8,7 @@ import LaunchScreen from '../screens/auth/LaunchScreen';
 import StorageErrorScreen from '../screens/auth/StorageErrorScreen';
 import AccountRouter from './AccountRouter';
 import RootStack from './RootStack';
-import { AUTH_SCREENS } from './screens/auth';
+import { AUTH_SCREENS } from './screenMaps';
 
 /** Shows the screens of the session's status. */
 const SessionRouter = () => {

@@ -15,15 +15,15 @@ import {
  *
  * @param {{platform: Object, account: Object}} context
  */
-export const syncDevice = (context, { shouldRearm = false } = {}) =>
+export const syncDevice = (context, { shouldReschedule = false } = {}) =>
   Promise.all([
-    runNotificationSync(context, { shouldRearm }),
+    runNotificationSync(context, { shouldReschedule }),
     runCalendarSync(context),
     syncPushRegistration(context),
   ]);
 
 /**
- * Removes what can no longer be kept right once the session ends.
+ * Removes the reminders, future events and push registration of an ended session.
  *
  * @param {{platform: Object, account: Object, reason: string}} context
  */

@@ -28,7 +28,7 @@ const hasTransientError = ({ state: { error } }) =>
  */
 export const startLiveUpdates = ({ platform, account }) => {
   const { queryClient, connectivity } = account;
-  let pause = null;
+  let pauseUpdates = null;
 
   const refetchAll = () => invalidateResources(queryClient, SERVER_RESOURCES);
 
@@ -47,7 +47,7 @@ export const startLiveUpdates = ({ platform, account }) => {
       query => !connectivity.getState().isReachable || hasTransientError(query),
     );
 
-  const resume = () => {
+  const resumeUpdates = () => {
     const unsubscribe = subscribeToEvents({
       server: platform.server,
       accessToken: account.accessToken,
@@ -57,37 +57,37 @@ export const startLiveUpdates = ({ platform, account }) => {
       onUnauthorized: account.expire,
     });
     const retryTimer = setInterval(retryFailed, RETRY_INTERVAL_MS);
-    pause = () => {
+    pauseUpdates = () => {
       unsubscribe();
       clearInterval(retryTimer);
-      pause = null;
+      pauseUpdates = null;
     };
     refetchIdle(() => true);
   };
 
   const unsubscribeFromAppState = platform.appState.subscribe(state => {
     if (state === 'background') {
-      pause?.();
-    } else if (state === 'active' && !pause) {
-      resume();
+      pauseUpdates?.();
+    } else if (state === 'active' && !pauseUpdates) {
+      resumeUpdates();
     }
   });
 
   const unsubscribeFromNetwork = platform.network.subscribe(isConnected => {
     const hasReconnected = isConnected && !connectivity.getState().isConnected;
     connectivity.setState({ isConnected });
-    if (hasReconnected && pause) {
-      pause();
-      resume();
+    if (hasReconnected && pauseUpdates) {
+      pauseUpdates();
+      resumeUpdates();
     }
   });
 
   if (platform.appState.getState() !== 'background') {
-    resume();
+    resumeUpdates();
   }
 
   return () => {
-    pause?.();
+    pauseUpdates?.();
     unsubscribeFromAppState();
     unsubscribeFromNetwork();
   };

@@ -1,26 +1,22 @@
 import { CODE_LENGTH } from './codes';
+import {
+  countCharacters,
+  createTextRules,
+  validateMaxLength,
+} from './textRules';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 120;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-// The server counts code points, whereas String.length counts UTF-16 units.
-const countCharacters = text => Array.from(text).length;
-
-const validateMaxLength = (t, text, max) =>
-  countCharacters(text) <= max || t('common.tooLong', { max });
-
 export const getEmailRules = t => ({
   validate: email =>
     EMAIL_PATTERN.test(email.trim()) || t('errors.fields.invalid_email'),
 });
 
-export const getNameRules = t => ({
-  validate: name =>
-    name.trim()
-      ? validateMaxLength(t, name.trim(), MAX_NAME_LENGTH)
-      : t('auth.nameRequired'),
+export const NAME_RULES = createTextRules(MAX_NAME_LENGTH, {
+  requiredKey: 'auth.nameRequired',
 });
 
 export const getCurrentPasswordRules = t => ({
@@ -31,7 +27,7 @@ export const getNewPasswordRules = t => ({
   validate: password =>
     countCharacters(password) < MIN_PASSWORD_LENGTH
       ? t('auth.passwordTooShort', { min: MIN_PASSWORD_LENGTH })
-      : validateMaxLength(t, password, MAX_PASSWORD_LENGTH),
+      : validateMaxLength(password, MAX_PASSWORD_LENGTH),
 });
 
 export const getCodeRules = t => ({

@@ -1,11 +1,11 @@
 import { i18n } from '../i18n';
 
-/** Returns the user's wording of any error; never a server or library message. */
+/** Returns the user-facing message of any error; never a server or library message. */
 export const getErrorMessage = error =>
   i18n.t([`errors.${error?.code}`, 'errors.unknown']);
 
-/** Returns the user's wording of a field error code. */
-export const getFieldErrorMessage = code =>
+/** Returns the user-facing message of a field error code. */
+const getFieldErrorMessage = code =>
   i18n.t([`errors.fields.${code}`, 'errors.fields.invalid']);
 
 /**

@@ -1,3 +1,4 @@
+import { groupByKey } from './collections';
 import { matchesSearchQuery } from './searchText';
 
 export const searchFaqs = (faqs, query) =>
@@ -5,16 +6,12 @@ export const searchFaqs = (faqs, query) =>
     matchesSearchQuery(`${category} ${question} ${answer}`, query),
   );
 
-/** Groups faqs by study and category. A group stands where its first FAQ does. */
-export const groupFaqs = faqs => {
-  const groupsById = new Map();
-  faqs.forEach(faq => {
-    const { studyId, category } = faq;
-    const id = `${studyId}:${category}`;
-    if (!groupsById.has(id)) {
-      groupsById.set(id, { id, studyId, category, faqs: [] });
-    }
-    groupsById.get(id).faqs.push(faq);
-  });
-  return [...groupsById.values()];
-};
+/** Groups faqs by study and category. Groups are ordered by their first FAQ. */
+export const groupFaqs = faqs =>
+  Array.from(
+    groupByKey(faqs, faq => `${faq.studyId}:${faq.category}`),
+    ([id, groupedFaqs]) => {
+      const [{ studyId, category }] = groupedFaqs;
+      return { id, studyId, category, faqs: groupedFaqs };
+    },
+  );

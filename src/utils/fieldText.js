@@ -29,7 +29,7 @@ const DESCRIBERS_BY_FIELD = {
 
 export const isEmptyValue = value => value === null || value.length === 0;
 
-/** Words the value of the API field `name` for a coordinator. */
+/** Formats the value of the API field `name` for a coordinator. */
 export const describeFieldValue = (name, value, formatters) => {
   if (isEmptyValue(value)) {
     return i18n.t('history.none');

@@ -1,6 +1,14 @@
 import { i18n } from '../i18n';
-import { isVisitOpen } from './visits';
 import { toEpochMs } from './timeZones';
+import { isVisitOpen } from './visits';
+
+/** Returns the date and time of a visit as an absolute text: delivery can be late. */
+export const formatVisitTime = ({ startsAt, studyTimezone }, formatters) =>
+  formatters.appendStudyTime(
+    formatters.formatDateAtTime(startsAt),
+    startsAt,
+    studyTimezone,
+  );
 
 const joinTexts = texts => texts?.map(text => `“${text}”`).join(', ');
 
@@ -34,11 +42,7 @@ export const getNotificationText = ({ title, body, details }, formatters) => {
   const t = i18n.getFixedT(formatters.language, 'translation', 'notifications');
   const formatStart = instant =>
     instant &&
-    formatters.appendStudyTime(
-      formatters.formatDateAtTime(instant),
-      instant,
-      studyTimezone,
-    );
+    formatVisitTime({ startsAt: instant, studyTimezone }, formatters);
 
   const sentences = [
     t(`events.${event}.body`, {

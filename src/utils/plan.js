@@ -1,7 +1,7 @@
 import { hasVisitEnded, isVisitOpen, isVisitUpcoming } from './visits';
 
 // A cancelled visit stays among the later ones until its time, so that it is noticed.
-const isAhead = (visit, now) =>
+const isListedAsUpcoming = (visit, now) =>
   (isVisitOpen(visit) || visit.status === 'cancelled') &&
   !hasVisitEnded(visit, now);
 
@@ -11,9 +11,11 @@ export const groupPlanVisits = (visits, now) => {
   return {
     nextVisit,
     laterVisits: visits.filter(
-      visit => visit !== nextVisit && isAhead(visit, now),
+      visit => visit !== nextVisit && isListedAsUpcoming(visit, now),
     ),
-    pastVisits: visits.filter(visit => !isAhead(visit, now)).reverse(),
+    pastVisits: visits
+      .filter(visit => !isListedAsUpcoming(visit, now))
+      .reverse(),
   };
 };
 

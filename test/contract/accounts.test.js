@@ -1,18 +1,18 @@
 import { describeContract } from './support/backends';
 import {
+  PASSWORD,
   createEmail,
   createEnrolledParticipant,
   createStudy,
   expectInvalidFields,
   expectRefusal,
-  PASSWORD,
   readBody,
 } from './support/scenario';
 
 const NEW_PASSWORD = 'a different passphrase';
 
 describeContract(backend => {
-  const register = fields =>
+  const postRegistration = fields =>
     backend.createClient().post('/auth/register', {
       email: createEmail(),
       password: PASSWORD,
@@ -29,7 +29,9 @@ describeContract(backend => {
   test('registration returns a token and a participant with default settings', async () => {
     const email = createEmail();
 
-    const response = await register({ email: ` ${email.toUpperCase()} ` });
+    const response = await postRegistration({
+      email: ` ${email.toUpperCase()} `,
+    });
 
     expect(response.status).toBe(201);
     expect(response.data).toEqual({
@@ -51,7 +53,7 @@ describeContract(backend => {
 
   test('registration names each invalid field', () =>
     expectInvalidFields(
-      register({ email: 'maria', password: 'short', displayName: ' ' }),
+      postRegistration({ email: 'maria', password: 'short', displayName: ' ' }),
       {
         email: 'invalid_email',
         password: 'too_short',
@@ -62,7 +64,7 @@ describeContract(backend => {
   test('registration refuses an address in use', async () => {
     const { email } = await createParticipant();
 
-    await expectRefusal(register({ email }), 409, 'email_taken');
+    await expectRefusal(postRegistration({ email }), 409, 'email_taken');
   });
 
   test('sign-in refuses a wrong password', async () => {

@@ -86,12 +86,12 @@ describeContract(backend => {
   test('If-None-Match gives 304 until a visit changes', async () => {
     const { participant, patchVisit } = await createBookedVisit(backend);
     const { etag } = (await participant.get('/visits')).headers;
-    const revalidate = () =>
+    const revalidateVisits = () =>
       participant.get('/visits', { headers: { 'If-None-Match': etag } });
 
-    expect((await revalidate()).status).toBe(304);
+    expect((await revalidateVisits()).status).toBe(304);
     await patchVisit({ title: 'Week 5' });
-    expect((await revalidate()).status).toBe(200);
+    expect((await revalidateVisits()).status).toBe(200);
   });
 
   test('a coordinator pages through a range in descending order', async () => {

@@ -56,7 +56,7 @@ test('Plan, Visit Detail and Notifications open after a launch with no network',
   ).toBeDisabled();
 });
 
-test('Plan recovers by itself when the server is reachable again', async ({
+test('Plan recovers automatically when the server is reachable again', async ({
   factories,
   openPhone,
 }) => {

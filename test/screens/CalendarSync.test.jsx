@@ -23,7 +23,7 @@ const press = async name =>
 const toggle = async name =>
   user.press(await screen.findByRole('switch', { name }));
 
-const launch = async (calendarState = {}) => {
+const launchApp = async (calendarState = {}) => {
   const study = createStudy({ pushEnabled: false });
   const visit = study.api.addVisit({ title: 'Blood tests' });
   const app = await renderApp({
@@ -40,7 +40,7 @@ const launch = async (calendarState = {}) => {
 };
 
 const turnOnSync = async calendarState => {
-  const app = await launch(calendarState);
+  const app = await launchApp(calendarState);
   await press('Sync');
   await toggle('Sync my visits');
   return app;
@@ -172,7 +172,7 @@ test('warns on Plan when the permission is revoked', async () => {
 
 describe('"Add to calendar" with sync off', () => {
   const pressAddToCalendar = async calendarState => {
-    const app = await launch(calendarState);
+    const app = await launchApp(calendarState);
     await press(/Blood tests/);
     await press('Add to calendar');
     return app;

@@ -31,7 +31,7 @@ const exportHtml = async platform => {
   return platform.share.getShares()[0].content;
 };
 
-const uncheck = async name => {
+const excludeFromSummary = async name => {
   await pressButton('Choose what to show');
   await pressControl('checkbox', name);
   await pressButton('Show 4 entries');
@@ -88,7 +88,7 @@ test.each([
 ])('leaves %s out of the summary and the PDF', async (_, name) => {
   const { platform } = await openShareView();
 
-  await uncheck(name);
+  await excludeFromSummary(name);
 
   await screen.findByText('4 entries');
   expect(screen.queryByText('Private thought')).toBeNull();
@@ -97,7 +97,7 @@ test.each([
 
 test('keeps an entry left out after the diary locks and unlocks', async () => {
   const { reopen } = await openShareView({ isLockEnabled: true });
-  await uncheck(/^Private thought/);
+  await excludeFromSummary(/^Private thought/);
 
   await reopen();
 

@@ -11,7 +11,11 @@ const CONSENT_ROW = /^Informed consent form, /;
 const PNG_FILE = { name: 'map.png', bytes: Uint8Array.of(0x89, 80, 78, 71) };
 
 const waitForSavedCount = count =>
-  waitFor(() => expect(screen.queryAllByLabelText(/, Saved on this phone$/)).toHaveLength(count));
+  waitFor(() =>
+    expect(screen.queryAllByLabelText(/, Saved on this phone$/)).toHaveLength(
+      count,
+    ),
+  );
 
 const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
   const scenario = createEnrolledParticipant();
@@ -60,7 +64,7 @@ test('a row names the category, size, audience and saved state', async () => {
   ).toBeOnTheScreen();
 });
 
-test('opening downloads the file, shows its pages and ticks the row', async () => {
+test('opening downloads the file, shows its pages and marks the row as saved', async () => {
   await openDocuments();
 
   await pressByRole('button', CONSENT_ROW);

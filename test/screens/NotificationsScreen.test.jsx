@@ -24,7 +24,7 @@ test('says that there are no notifications', async () => {
   expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
 });
 
-test("words a move in the phone's time zone", async () => {
+test("formats a move in the phone's time zone", async () => {
   const { visit, updateVisit } = await openNotifications();
 
   updateVisit(visit, { startsAt: '2027-06-15T08:00:00Z' });

@@ -17,7 +17,11 @@ const press = async name =>
 const toggle = async name =>
   user.press(await screen.findByRole('switch', { name }));
 
-const launch = async ({ pushEnabled = true, permissions, ...options } = {}) => {
+const launchApp = async ({
+  pushEnabled = true,
+  permissions,
+  ...options
+} = {}) => {
   const study = createStudy({ pushEnabled });
   const visit = study.api.addVisit({
     title: 'Blood tests',
@@ -45,7 +49,7 @@ const waitForTrigger = async platform => {
 
 describe('the opt-in card', () => {
   test('asks the system for nothing before a tap', async () => {
-    const { platform } = await launch({ pushEnabled: false });
+    const { platform } = await launchApp({ pushEnabled: false });
 
     expect(screen.getByText('Get reminders on this phone?')).toBeOnTheScreen();
     expect(platform.notifications.getState()).toMatchObject({
@@ -55,7 +59,7 @@ describe('the opt-in card', () => {
   });
 
   test('turns reminders on without details', async () => {
-    const { platform, participant } = await launch({ pushEnabled: false });
+    const { platform, participant } = await launchApp({ pushEnabled: false });
 
     await press('Turn on');
 
@@ -65,7 +69,7 @@ describe('the opt-in card', () => {
   });
 
   test('offers to show details', async () => {
-    const { platform } = await launch({ pushEnabled: false });
+    const { platform } = await launchApp({ pushEnabled: false });
 
     await user.press(screen.getByRole('checkbox', { name: 'Show details' }));
     await press('Turn on');
@@ -74,7 +78,7 @@ describe('the opt-in card', () => {
   });
 
   test('stays dismissed after a relaunch', async () => {
-    const { relaunch } = await launch({ pushEnabled: false });
+    const { relaunch } = await launchApp({ pushEnabled: false });
 
     await press('Not now');
     await relaunch();
@@ -84,7 +88,7 @@ describe('the opt-in card', () => {
   });
 
   test('shows a failed save and stays', async () => {
-    const { api } = await launch({ pushEnabled: false });
+    const { api } = await launchApp({ pushEnabled: false });
     api.failNext('PATCH /me', { status: 500 });
 
     await press('Turn on');
@@ -95,8 +99,8 @@ describe('the opt-in card', () => {
 });
 
 describe('a missing permission', () => {
-  const refuse = async () => {
-    const app = await launch({
+  const refusePermission = async () => {
+    const app = await launchApp({
       pushEnabled: false,
       permissions: { isGrantedOnRequest: false },
     });
@@ -106,7 +110,7 @@ describe('a missing permission', () => {
   };
 
   test('a refusal offers the system settings', async () => {
-    const { platform } = await refuse();
+    const { platform } = await refusePermission();
 
     await press('Open phone settings');
 
@@ -114,7 +118,7 @@ describe('a missing permission', () => {
   });
 
   test('reminders start on return from the system settings', async () => {
-    const { platform, reopen } = await refuse();
+    const { platform, reopen } = await refusePermission();
 
     platform.notifications.setPermissions({ isGranted: true });
     await reopen();
@@ -124,7 +128,7 @@ describe('a missing permission', () => {
   });
 
   test('a new phone asks after a tap, although the account has push on', async () => {
-    const { platform } = await launch({ permissions: { isGranted: false } });
+    const { platform } = await launchApp({ permissions: { isGranted: false } });
     expect(platform.notifications.getState().requestCount).toBe(0);
 
     await press('Allow notifications');
@@ -133,7 +137,7 @@ describe('a missing permission', () => {
   });
 
   test('without exact alarms there are inexact triggers, a warning and a settings button', async () => {
-    const { platform } = await launch({
+    const { platform } = await launchApp({
       permissions: { canScheduleExact: false },
     });
 
@@ -149,7 +153,7 @@ describe('a missing permission', () => {
 
 describe('Settings', () => {
   test('turning push off cancels the triggers', async () => {
-    const { platform, participant } = await launch();
+    const { platform, participant } = await launchApp();
     await waitForTrigger(platform);
 
     await press('Settings');
@@ -159,8 +163,8 @@ describe('Settings', () => {
     expect(participant.pushEnabled).toBe(false);
   });
 
-  test('"Show details" rewords the pending reminders', async () => {
-    const { platform } = await launch();
+  test('"Show details" updates the text of pending reminders', async () => {
+    const { platform } = await launchApp();
 
     await press('Settings');
     await toggle('Show details');
@@ -171,7 +175,7 @@ describe('Settings', () => {
   });
 
   test('the push toggle is disabled offline', async () => {
-    const { platform } = await launch();
+    const { platform } = await launchApp();
     await press('Settings');
 
     await act(async () => platform.network.setConnected(false));
@@ -186,7 +190,7 @@ describe('triggers that the system has dropped', () => {
   test.each(['disarmTriggers', 'cancelAll'])(
     'are restored by an offline launch after %s',
     async method => {
-      const { platform, relaunch } = await launch();
+      const { platform, relaunch } = await launchApp();
       await waitForTrigger(platform);
 
       const app = await relaunch({
@@ -205,7 +209,7 @@ describe('triggers that the system has dropped', () => {
 
 describe('pressing a system notification', () => {
   test('opens its visit', async () => {
-    const { platform } = await launch();
+    const { platform } = await launchApp();
     const trigger = await waitForTrigger(platform);
 
     await act(async () => platform.notifications.press(trigger));
@@ -214,7 +218,7 @@ describe('pressing a system notification', () => {
   });
 
   test('opens its visit from a cold start without a network', async () => {
-    const { platform, relaunch } = await launch();
+    const { platform, relaunch } = await launchApp();
     const trigger = await waitForTrigger(platform);
 
     await relaunch({
@@ -226,7 +230,7 @@ describe('pressing a system notification', () => {
   });
 
   test('marks its row read, and opens the list when it has no visit', async () => {
-    const { platform, api, participant } = await launch();
+    const { platform, api, participant } = await launchApp();
     const row = api.addNotification({
       kind: 'appointment_change',
       visitId: null,
@@ -243,7 +247,7 @@ describe('pressing a system notification', () => {
   test.each(['participant', 'coordinator'])(
     'shows another %s a message and none of the visit',
     async role => {
-      const { platform, api, relaunch } = await launch();
+      const { platform, api, relaunch } = await launchApp();
       const trigger = await waitForTrigger(platform);
       const otherUser = api.addUser({ role });
       await getSessionStore(platform).signOut();
@@ -265,7 +269,7 @@ describe('a reminder that falls due', () => {
   const BANNER_TITLE = 'Reminder · Blood tests';
 
   const launchAndReachDueTime = async () => {
-    const app = await launch({ pushEnabled: false });
+    const app = await launchApp({ pushEnabled: false });
     setNow(AFTER_DUE_AT);
     // The app rereads the clock when it becomes active, as on each full minute.
     await act(async () => app.platform.appState.setAppState('inactive'));
@@ -301,7 +305,7 @@ describe('a reminder that falls due', () => {
   });
 
   test('is not announced again after the system raised it in the background', async () => {
-    const { platform } = await launch();
+    const { platform } = await launchApp();
     await act(async () => platform.appState.setAppState('background'));
 
     setNow(AFTER_DUE_AT);

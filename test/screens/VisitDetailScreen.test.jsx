@@ -43,7 +43,7 @@ test('tells the team that the visit was seen', async () => {
   await waitFor(() => expect(visit.isSeen).toBe(true));
 });
 
-test('keeps a ticked instruction after a relaunch', async () => {
+test('keeps a checked instruction after a relaunch', async () => {
   const { relaunch } = await openVisit();
   await pressByRole('checkbox', /Fast/);
 
@@ -53,7 +53,7 @@ test('keeps a ticked instruction after a relaunch', async () => {
   expect(await screen.findByRole('checkbox', { name: /Fast/ })).toBeChecked();
 });
 
-test('clears a tick when the visit moves', async () => {
+test('clears a checked instruction when the visit moves', async () => {
   const { visit, updateVisit } = await openVisit();
   await pressByRole('checkbox', /Fast/);
   await screen.findByRole('checkbox', { checked: true });

@@ -69,7 +69,7 @@ describe('Sign in', () => {
 });
 
 describe('Create account', () => {
-  const register = fields =>
+  const submitRegistration = fields =>
     submitForm(
       {
         'Your name': 'Jon Weber',
@@ -83,7 +83,7 @@ describe('Create account', () => {
   beforeEach(() => pressButton('Create an account'));
 
   test('opens Join Study', async () => {
-    await register();
+    await submitRegistration();
 
     expect(await findJoinHeading()).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('Create account', () => {
       'There is already an account with this email.',
     ],
   ])('refuses %j', async (fields, expected) => {
-    await register(fields);
+    await submitRegistration(fields);
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });

@@ -197,7 +197,7 @@ describe('protocol window', () => {
     ]);
   });
 
-  test('moving back inside it clears the demand for a reason', async () => {
+  test('moving back inside it no longer requires a reason', async () => {
     await renderVisit(WINDOW);
     await enterDate('2027-03-13');
     await pressButton(SAVE_LABEL);

@@ -112,7 +112,7 @@ describe('booking', () => {
 });
 
 describe('start time', () => {
-  test("02:30 in a London study is saved unasked while the phone's Berlin clock repeats it", async () => {
+  test("02:30 in a London study is saved without a prompt while the phone's Berlin clock repeats it", async () => {
     const { api } = await renderNewVisit({
       studyFields: { timezone: 'Europe/London' },
       device: { timeZone: 'Europe/Berlin' },

@@ -38,7 +38,7 @@ test('shows the time of the last update after an offline launch', async () => {
   ).toBeOnTheScreen();
 });
 
-test('catches up by itself when the network returns', async () => {
+test('refetches automatically when the network returns', async () => {
   const { relaunch, visit, updateVisit } = await launchWithVisit();
   const { platform } = await relaunch({ isConnected: false });
   updateVisit(visit, { title: 'Lung scan' });

@@ -41,7 +41,7 @@ test.each([
   [45, '45 minutes'],
   [90, '1 hour 30 minutes'],
   [20160, '14 days'],
-])('words a duration of %i minutes', (durationMin, expected) => {
+])('formats a duration of %i minutes', (durationMin, expected) => {
   expect(createBerlinFormatters().formatDuration(durationMin)).toBe(expected);
 });
 
@@ -57,6 +57,6 @@ test.each([
   ['2027-03-09T07:59:30Z', 'Just now'],
   ['2027-03-09T05:20:00Z', '2 hours ago'],
   ['2027-03-08T08:00:00Z', 'Yesterday at 09:00'],
-])('words the age of %s', (instant, expected) => {
+])('formats the age of %s', (instant, expected) => {
   expect(createBerlinFormatters().formatAge(instant, INSTANT)).toBe(expected);
 });

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  MIN_PASSWORD_LENGTH,
+  NAME_RULES,
   getCodeRules,
   getCurrentPasswordRules,
   getEmailRules,
-  getNameRules,
   getNewPasswordRules,
-  MIN_PASSWORD_LENGTH,
 } from '../../utils/accountRules';
 import { CodeInput, Field, FormTextField } from '../common';
 
@@ -17,7 +17,7 @@ export const NameField = fieldProps => {
     <FormTextField
       name="displayName"
       label={t('auth.name')}
-      rules={getNameRules(t)}
+      rules={NAME_RULES}
       autoCapitalize="words"
       autoComplete="name"
       autoCorrect={false}

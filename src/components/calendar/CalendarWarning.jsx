@@ -7,7 +7,7 @@ import { useOwnVisits } from '../../hooks/useOwnVisits';
 import { hasVisitEnded } from '../../utils/visits';
 import { Notice } from '../common';
 
-/** Warns on Plan when calendar events that the participant relies on cannot be kept right. */
+/** Warns on Plan when calendar events that the participant relies on cannot be updated. */
 const CalendarWarning = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,8 +11,8 @@ export const CardSection = ({ style, ...viewProps }) => (
 );
 
 /** One card with a divider between each pair of direct children. */
-const CardGroup = ({ children, style, ...viewProps }) => (
-  <Card {...viewProps} style={[styles.group, style]}>
+const CardGroup = ({ children, ...viewProps }) => (
+  <Card {...viewProps} style={styles.group}>
     {Children.toArray(children).map((child, index) => (
       <Fragment key={child.key}>
         {index > 0 && <Divider bold style={styles.divider} />}

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 import { useHasLargeText } from './useTextScale';
 
-/** The whole row is the control, so its indicator is only a drawing. */
+/** The whole row is the control, so its indicator is decorative. */
 const ChoiceRow = ({ role, isChecked, ...rowProps }) => (
   <ListRow
     label={rowProps.title}

@@ -5,16 +5,13 @@ import { CardSection } from './CardGroup';
 import ListRow from './ListRow';
 import { useLayoutAnimation } from './MotionProvider';
 
-/** Keeps its own state unless `isExpanded` is given. */
-const Collapsible = ({ isExpanded, onToggle, children, ...rowProps }) => {
+const Collapsible = ({ children, ...rowProps }) => {
   const animateNextLayout = useLayoutAnimation();
-  const [isLocallyExpanded, setIsLocallyExpanded] = useState(false);
-  const isOpen = isExpanded ?? isLocallyExpanded;
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const toggleExpanded = () => {
     animateNextLayout();
-    setIsLocallyExpanded(!isOpen);
-    onToggle?.(!isOpen);
+    setIsExpanded(!isExpanded);
   };
 
   return (
@@ -22,11 +19,11 @@ const Collapsible = ({ isExpanded, onToggle, children, ...rowProps }) => {
       <ListRow
         {...rowProps}
         onPress={toggleExpanded}
-        trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         trailingIconColor="text"
-        touchableProps={{ 'aria-expanded': isOpen }}
+        touchableProps={{ 'aria-expanded': isExpanded }}
       />
-      {isOpen && <CardSection style={styles.body}>{children}</CardSection>}
+      {isExpanded && <CardSection style={styles.body}>{children}</CardSection>}
     </View>
   );
 };

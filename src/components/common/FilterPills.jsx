@@ -29,14 +29,13 @@ const Pill = ({ label, isSelected, ...touchableProps }) => {
   );
 };
 
-const FilterPills = ({ label, options, value, onChange, disabled }) => (
+const FilterPills = ({ label, options, value, onChange }) => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     {options.map(option => (
       <Pill
         key={String(option.value)}
         label={option.label}
         isSelected={option.value === value}
-        disabled={disabled}
         onPress={() => onChange(option.value)}
       />
     ))}

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
-// Leaves room under the input for its hint or error.
+// Reserves space under the input for its hint or error.
 const INPUT_CLEARANCE = 40;
 
 const measureBottom = view =>

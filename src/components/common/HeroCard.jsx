@@ -16,8 +16,8 @@ export const HeroPanel = ({ style, ...viewProps }) => (
   />
 );
 
-const HeroCard = ({ children, style, ...cardProps }) => (
-  <Card {...cardProps} style={[styles.card, style]}>
+const HeroCard = ({ children, ...cardProps }) => (
+  <Card {...cardProps} style={styles.card}>
     <GradientFill />
     <View
       style={[styles.highlight, { backgroundColor: useTheme().gradient[1] }]}

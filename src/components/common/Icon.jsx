@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { getColor, useTheme } from '../../theme';
 
 /** Decorative: the control or text beside it carries the accessible name. */
-const Icon = ({ name, size = 20, color = 'text', style }) => (
+const Icon = ({ name, size = 20, color = 'text' }) => (
   <Ionicons
     aria-hidden
     name={name}
     size={size}
     color={getColor(useTheme(), color)}
-    style={[styles.icon, style]}
+    style={styles.icon}
   />
 );
 

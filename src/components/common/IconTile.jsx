@@ -44,9 +44,9 @@ export const Avatar = ({ name, tone = 'primary', size = sizes.iconTile }) => (
   </Tile>
 );
 
-export const NumberBadge = ({ number, tone = 'primary' }) => (
-  <Tile tone={tone} size={useScaledSize(30, 24)} borderRadius={radii.full}>
-    <Text variant="label" color={tone}>
+export const NumberBadge = ({ number }) => (
+  <Tile tone="primary" size={useScaledSize(30, 24)} borderRadius={radii.full}>
+    <Text variant="label" color="primary">
       {number}
     </Text>
   </Tile>

@@ -4,14 +4,13 @@ import Notice from './Notice';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const OfflineBanner = ({ detail, style }) => {
+const OfflineBanner = ({ detail }) => {
   const { t } = useTranslation();
   useAnnouncement(t('common.offline'));
   return (
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      style={style}
       message={
         <>
           <Text variant="label" color="warning">

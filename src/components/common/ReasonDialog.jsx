@@ -1,37 +1,28 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createTextRules } from '../../utils/textRules';
 import Button from './Button';
 import Dialog from './Dialog';
 import { FormTextField } from './FormFields';
 import Notice from './Notice';
 
-const MAX_REASON_LENGTH = 500;
+const REASON_RULES = createTextRules(500);
 
 const OpenReasonDialog = ({
   label,
   hint,
   confirmLabel,
   isDestructive,
-  isOptional,
   loading,
   error,
   onSubmit,
-  children,
   ...dialogProps
 }) => {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { reason: '' },
   });
-
-  const validateReason = reason => {
-    const { length } = reason.trim();
-    if (length > MAX_REASON_LENGTH) {
-      return t('common.tooLong', { max: MAX_REASON_LENGTH });
-    }
-    return isOptional || length > 0 || t('common.required');
-  };
 
   return (
     <Dialog
@@ -53,11 +44,10 @@ const OpenReasonDialog = ({
         </>
       }
     >
-      {children}
       <FormTextField
         control={control}
         name="reason"
-        rules={{ validate: validateReason }}
+        rules={REASON_RULES}
         label={label ?? t('common.reason')}
         hint={hint}
         multiline

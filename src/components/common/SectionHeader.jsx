@@ -10,9 +10,8 @@ const SectionHeader = ({
   actionIcon,
   onAction,
   actionDisabled,
-  style,
 }) => (
-  <View style={[styles.header, style]}>
+  <View style={styles.header}>
     <Text variant="section" role="heading" aria-level={2} style={styles.title}>
       {title}
     </Text>

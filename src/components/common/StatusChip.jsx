@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../theme';
-import Icon from './Icon';
 import Text from './Text';
 
-const StatusChip = ({ label, tone = 'primary', icon, style }) => (
+const StatusChip = ({ label, tone = 'primary' }) => (
   <View
     style={[
       styles.chip,
       { backgroundColor: useTheme().tones[tone].background },
-      style,
     ]}
   >
-    {icon && <Icon name={icon} size={14} color={tone} />}
     <Text variant="chip" color={tone} style={styles.label}>
       {label}
     </Text>

@@ -32,7 +32,7 @@ const LockedState = () => {
         )}
       </Stack>
       {isPasswordOpen && (
-        <PasswordDialog onClose={() => setIsPasswordOpen(false)} />
+        <PasswordDialog onDismiss={() => setIsPasswordOpen(false)} />
       )}
     </EmptyState>
   );

@@ -13,7 +13,7 @@ const BackupNotice = () => {
     'isDiaryBackupNoticeDismissed',
     false,
   );
-  const dismiss = () =>
+  const dismissNotice = () =>
     setIsDismissed(true).catch(error => logError('dismissBackupNotice', error));
 
   return (
@@ -23,7 +23,7 @@ const BackupNotice = () => {
         title={t('diary.list.backupTitle')}
         message={t('diary.list.backupMessage')}
         actionLabel={t('diary.list.backupAction')}
-        onAction={dismiss}
+        onAction={dismissNotice}
       />
     )
   );

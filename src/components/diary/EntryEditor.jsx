@@ -9,11 +9,12 @@ import SuggestionChips from './SuggestionChips';
 /** `entry` is null for a new entry. The form is outside the gate, so locking keeps it. */
 const EntryEditor = ({ title, entry, draft, suggestions, defaultType }) => {
   const { t } = useTranslation();
-  const { form, values, errorMessage, save, confirmDelete } = useEntryEditor({
-    entry,
-    draft,
-    defaultType,
-  });
+  const { form, values, errorMessage, submitEntry, confirmDelete } =
+    useEntryEditor({
+      entry,
+      draft,
+      defaultType,
+    });
 
   const applySuggestion = suggestion => {
     form.setValue('type', suggestion.type);
@@ -31,7 +32,7 @@ const EntryEditor = ({ title, entry, draft, suggestions, defaultType }) => {
   const footer = (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button label={t('common.save')} onPress={save} />
+      <Button label={t('common.save')} onPress={submitEntry} />
     </>
   );
 

@@ -4,6 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { ENTRY_TYPES, MAX_LENGTHS } from '../../utils/diary/entries';
 import { findTimeError } from '../../utils/diary/entryForm';
+import { countCharacters } from '../../utils/textRules';
 import {
   Columns,
   FormDateField,
@@ -18,8 +19,8 @@ import SeverityField from './SeverityField';
 /** Too long a text is refused, not cut by maxLength, so a paste loses nothing. */
 const EntryTextField = ({ name, requiredMessage, ...fieldProps }) => {
   const { t } = useTranslation();
-  const validate = text => {
-    const { length } = [...text.trim()];
+  const validateText = text => {
+    const length = countCharacters(text.trim());
     const max = MAX_LENGTHS[name];
     if (length > max) {
       return t('diary.editor.tooLong', { max, length });
@@ -30,7 +31,7 @@ const EntryTextField = ({ name, requiredMessage, ...fieldProps }) => {
     <FormTextField
       {...fieldProps}
       name={name}
-      rules={{ validate }}
+      rules={{ validate: validateText }}
       autoComplete="off"
     />
   );
@@ -40,7 +41,7 @@ const TimeFields = ({ control, date }) => {
   const { t } = useTranslation();
   const { formatDay, getDate, timeZone } = useFormatters();
   const now = useNow();
-  const validate = (_, values) => {
+  const validateTime = (_, values) => {
     const errorCode = findTimeError(values, { now: Date.now(), timeZone });
     return errorCode ? t(`diary.editor.${errorCode}`) : undefined;
   };
@@ -60,7 +61,7 @@ const TimeFields = ({ control, date }) => {
       <FormTimeField
         control={control}
         name="time"
-        rules={{ validate }}
+        rules={{ validate: validateTime }}
         label={t('diary.editor.time')}
       />
     </Columns>

@@ -2,12 +2,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDiaryLock } from '../../hooks/diary/useDiary';
-import { useVerifyPassword } from '../../hooks/useMe';
+import { useVerifyPassword } from '../../hooks/useAccountSecurity';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button, Dialog, FormTextField } from '../common';
 
 /** Unlocks the diary with the account password. It is open while mounted. */
-const PasswordDialog = ({ onUnlock, onClose }) => {
+const PasswordDialog = ({ onUnlock, onDismiss }) => {
   const { t } = useTranslation();
   const { unlockAfterPassword } = useDiaryLock();
   const verifyPassword = useVerifyPassword();
@@ -23,7 +23,7 @@ const PasswordDialog = ({ onUnlock, onClose }) => {
       form.setError('password', { message });
       return;
     }
-    onClose();
+    onDismiss();
     unlockAfterPassword();
     onUnlock?.();
   });
@@ -33,7 +33,7 @@ const PasswordDialog = ({ onUnlock, onClose }) => {
       visible
       title={t('diary.lock.prompt')}
       message={t('diary.lock.passwordMessage')}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       actions={
         <Button
           label={t('common.continue')}

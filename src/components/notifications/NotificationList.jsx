@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
@@ -11,22 +12,21 @@ import {
 } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
 import { useOwnVisits } from '../../hooks/useOwnVisits';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { createSectionRows, getRowType } from '../../utils/listSections';
-import { EmptyState, SectionHeader, useToast } from '../common';
+import { EmptyState, SectionHeader } from '../common';
 import QueryList from '../query/QueryList';
 import NotificationCard from './NotificationCard';
 
 const DayHeader = ({ title, isFirst }) => {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const hasUnread = useUnreadCount() > 0;
   const markAllRead = useMarkAllNotificationsRead();
 
   const handleMarkAllRead = () =>
     markAllRead.mutate(undefined, {
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showError,
     });
 
   return (

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatVisitTime } from '../../services/reminders/buildReminders';
 import { radii, spacing, useTheme } from '../../theme';
+import { formatVisitTime } from '../../utils/notificationText';
 import {
   Button,
   Columns,

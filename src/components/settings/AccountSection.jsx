@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRevokeOtherSessions } from '../../hooks/useAccountSecurity';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMe } from '../../hooks/useMe';
 import { useSession } from '../../hooks/useSession';
-import { getErrorMessage } from '../../utils/errorMessages';
 import {
   CardGroup,
   ListRow,
@@ -18,6 +18,7 @@ const OtherDevicesRow = ({ role, disabled }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const revokeOtherSessions = useRevokeOtherSessions();
 
   const confirmRevocation = async () => {
@@ -29,7 +30,7 @@ const OtherDevicesRow = ({ role, disabled }) => {
     if (isConfirmed) {
       revokeOtherSessions.mutate(undefined, {
         onSuccess: () => showToast(t('settings.otherDevices.done')),
-        onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+        onError: showError,
       });
     }
   };

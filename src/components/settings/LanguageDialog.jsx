@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocale } from '../../hooks/useLocale';
 import { SUPPORTED_LANGUAGES } from '../../i18n';
-import { getErrorMessage } from '../../utils/errorMessages';
-import { CardGroup, Dialog, RadioRow, useToast } from '../common';
+import { CardGroup, Dialog, RadioRow } from '../common';
 
 /** Each language is named in itself, so that its speakers can find it. */
 export const getLanguageName = (t, language) =>
@@ -11,14 +11,12 @@ export const getLanguageName = (t, language) =>
 
 const LanguageDialog = ({ visible, onDismiss }) => {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { selectedLanguage, selectLanguage } = useLocale();
 
   const applyLanguage = language => {
     onDismiss();
-    selectLanguage(language).catch(error =>
-      showToast(getErrorMessage(error), { tone: 'error' }),
-    );
+    selectLanguage(language).catch(showError);
   };
 
   return (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useInstructionChecklist } from '../../hooks/useInstructionChecklist';
 import { spacing } from '../../theme';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { getDueInstructions } from '../../utils/visits';
 import {
   CardGroup,
@@ -12,7 +12,6 @@ import {
   StatusChip,
   Text,
   Touchable,
-  useToast,
 } from '../common';
 import ReminderLine from './ReminderLine';
 
@@ -47,10 +46,10 @@ const ChecklistRow = ({
   );
 };
 
-/** The instructions of an upcoming visit, which the participant can tick off. */
+/** The instructions of an upcoming visit, which the participant can check. */
 const InstructionChecklist = ({ visit, now }) => {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { checkedIds, toggleInstruction } = useInstructionChecklist(visit);
   const dueInstructions = getDueInstructions(visit, now);
 
@@ -59,9 +58,7 @@ const InstructionChecklist = ({ visit, now }) => {
   }
 
   const handleToggle = instructionId =>
-    toggleInstruction(instructionId).catch(error =>
-      showToast(getErrorMessage(error), { tone: 'error' }),
-    );
+    toggleInstruction(instructionId).catch(showError);
 
   return (
     <>

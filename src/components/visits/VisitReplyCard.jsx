@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
   useConfirmVisit,
@@ -37,6 +38,7 @@ const ReplyNotice = ({ reply }) => {
 const VisitReplyCard = ({ visit }) => {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const confirmation = useConfirmVisit();
   const request = useRequestReschedule();
@@ -54,7 +56,7 @@ const VisitReplyCard = ({ visit }) => {
       { id, version },
       {
         onSuccess: () => showToast(t('visits.reply.confirmedToast')),
-        onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+        onError: showError,
       },
     );
 

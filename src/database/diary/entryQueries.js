@@ -13,7 +13,7 @@
 import { ENTRY_TYPES } from '../../utils/diary/entries';
 import { getQueryTerms } from './searchTerms';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 const FREQUENCY_SAMPLE_SIZE = 50;
 const FIRST_CURSOR = { occurredAt: Number.MAX_SAFE_INTEGER, entryKey: 0 };
 
@@ -61,7 +61,7 @@ const HAS_TERM = `AND EXISTS (
     (?, candidate.type, candidate.occurred_at, candidate.entry_key)
 )`;
 
-/** Walks the rarest term's index range and probes the index for the others. */
+/** Scans the rarest term's index range and probes the index for the others. */
 const findMatchingKeys = async (database, { terms, type, cursor }) => {
   const [rarestTerm, ...otherTerms] =
     terms.length > 1 ? await sortByFrequency(database, { terms, type }) : terms;

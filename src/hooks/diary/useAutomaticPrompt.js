@@ -1,20 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import { usePlatform } from '../../contexts/PlatformContext';
+import { useIsForeground } from '../useIsForeground';
 import { useDiaryLock } from './useDiary';
 
 /** Shows the system prompt once for each locking, when this screen is in front. */
 export const useAutomaticPrompt = () => {
-  const { appState } = usePlatform();
   const { isPromptDue, requestUnlock } = useDiaryLock();
   const isFocused = useIsFocused();
-  const isActive =
-    useSyncExternalStore(appState.subscribe, appState.getState) === 'active';
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (isPromptDue && isFocused && isActive) {
+    if (isPromptDue && isFocused && isForeground) {
       requestUnlock();
     }
-  }, [isPromptDue, isFocused, isActive, requestUnlock]);
+  }, [isPromptDue, isFocused, isForeground, requestUnlock]);
 };

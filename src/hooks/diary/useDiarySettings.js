@@ -72,7 +72,7 @@ export const useDiarySettings = () => {
       isEnabled ? runAction(enableLock) : runAfterUnlock(disableLock),
     passwordDialog: pendingAction && {
       onUnlock: () => runAction(pendingAction),
-      onClose: () => setPendingAction(null),
+      onDismiss: () => setPendingAction(null),
     },
   };
 };

@@ -1,13 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useConfirm,
-  useToast,
-  useUnsavedChangesGuard,
-} from '../../components/common';
+import { useConfirm } from '../../components/common';
 import {
   removeDraft,
   removeEntry,
@@ -21,6 +16,7 @@ import {
   toFormValues,
 } from '../../utils/diary/entryForm';
 import { logError } from '../../utils/logError';
+import { useCloseEditor } from '../useCloseEditor';
 import { useFormatters } from '../useFormatters';
 import { useDiary, useDiaryLock } from './useDiary';
 import { useRefreshDiary } from './useDiaryQueries';
@@ -44,7 +40,7 @@ const useDraftAutosave = (form, entry) => {
     });
     return () => {
       subscription.unsubscribe();
-      // The list says whether a draft exists.
+      // The list shows whether a draft exists.
       refreshDiary();
     };
   }, [diary, entry, form, refreshDiary]);
@@ -55,9 +51,7 @@ const useDraftAutosave = (form, entry) => {
 /** The form and actions of the Entry Editor. `entry` is null for a new entry. */
 export const useEntryEditor = ({ entry, draft, defaultType }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
   const { timeZone } = useFormatters();
   const diary = useDiary();
   const { isUnlocked } = useDiaryLock();
@@ -83,7 +77,7 @@ export const useEntryEditor = ({ entry, draft, defaultType }) => {
   };
 
   // Leaving the locked screen asks nothing and keeps the draft.
-  const allowLeave = useUnsavedChangesGuard(
+  const closeEditor = useCloseEditor(
     isUnlocked && hasUnsavedInput(values, entry),
     { onDiscard: discardDraft },
   );
@@ -101,12 +95,10 @@ export const useEntryEditor = ({ entry, draft, defaultType }) => {
       return;
     }
     await refreshDiary();
-    showToast(t(`diary.editor.${action}Succeeded`));
-    allowLeave();
-    navigation.goBack();
+    closeEditor(t(`diary.editor.${action}Succeeded`));
   };
 
-  const save = form.handleSubmit(
+  const submitEntry = form.handleSubmit(
     validValues =>
       writeAndClose('save', () =>
         saveEntry(diary, entryId, toEntryFields(validValues, timeZone)),
@@ -126,5 +118,5 @@ export const useEntryEditor = ({ entry, draft, defaultType }) => {
     }
   };
 
-  return { form, values, errorMessage, save, confirmDelete };
+  return { form, values, errorMessage, submitEntry, confirmDelete };
 };

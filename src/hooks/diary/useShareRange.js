@@ -9,7 +9,7 @@ import { useNow } from '../useNow';
 import { useOwnVisits } from '../useOwnVisits';
 import { useDiaryOverview } from './useDiaryQueries';
 
-/** The Share View's dates: a preset's, or the user's own, with no `preset`. */
+/** The Share View's dates: a preset's, or a custom range, with no `preset`. */
 export const useShareRange = (initialPreset = 'sinceLastVisit') => {
   const { getDate } = useFormatters();
   const today = getDate(useNow());

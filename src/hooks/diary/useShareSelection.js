@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 
-const toggleItem = (items, item) =>
-  items.includes(item)
-    ? items.filter(otherItem => otherItem !== item)
-    : [...items, item];
+import { toggleItem } from '../../utils/collections';
 
 /** Tracks which types and single entries the participant leaves out of `entries`. */
 export const useShareSelection = entries => {

@@ -11,7 +11,7 @@ import {
 
 /**
  * Downloads document.version unless it is saved, and returns what to display.
- * `copy` is another version only if this one cannot be had; it is undefined
+ * `copy` is another version only if this one cannot be downloaded; it is undefined
  * while `isLoading`, and when nothing is saved.
  */
 export const useDocumentFile = document => {

@@ -5,12 +5,12 @@ import { useAccount } from '../../contexts/AccountContext';
 import { recordOpening } from '../../services/documents/openings';
 import { syncDocuments } from '../../services/documents/syncDocuments';
 import { getOwnDocumentsQuery } from '../../services/queries/ownDocuments';
-import { omitWithdrawn } from '../../services/sync/syncInputs';
 import { sortDocuments } from '../../utils/documents';
-import { useSyncContext } from '../useDeviceSync';
+import { omitWithdrawn } from '../../utils/enrolments';
 import { useIsOffline } from '../useIsOffline';
 import { useMe } from '../useMe';
 import { useOwnVisits } from '../useOwnVisits';
+import { useSyncContext } from '../useSyncContext';
 
 /** Returns the query of the participant's documents. `options` go to useQuery. */
 export const useOwnDocuments = options => {

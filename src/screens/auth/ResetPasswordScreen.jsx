@@ -9,12 +9,13 @@ import FormSubmit from '../../components/auth/FormSubmit';
 import { Button, useToast } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useAuthActions } from '../../hooks/useAuthActions';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { useErrorToast } from '../../hooks/useErrorToast';
 
 const ResetPasswordScreen = ({ route }) => {
   const { t } = useTranslation();
   const { email } = route.params;
   const showToast = useToast();
+  const showError = useErrorToast();
   const { requestPasswordReset, resetPassword } = useAuthActions();
   const form = useAccountForm({
     defaultValues: { code: '', password: '' },
@@ -24,7 +25,7 @@ const ResetPasswordScreen = ({ route }) => {
   const resendCode = () =>
     requestPasswordReset(email).then(
       () => showToast(t('auth.reset.resent')),
-      error => showToast(getErrorMessage(error), { tone: 'error' }),
+      showError,
     );
 
   return (

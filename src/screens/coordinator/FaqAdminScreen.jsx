@@ -13,28 +13,25 @@ import {
   Stack,
   Text,
   useLayoutAnimation,
-  useToast,
 } from '../../components/common';
 import CopyFaqsDialog from '../../components/faqs/CopyFaqsDialog';
 import FaqReorderList from '../../components/faqs/FaqReorderList';
 import QueryView from '../../components/query/QueryView';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useReorderFaqs, useStudyFaqs } from '../../hooks/useFaqs';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { groupFaqs } from '../../utils/faqs';
 
 const ReorderSection = ({ studyId, faqs }) => {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const animateNextLayout = useLayoutAnimation();
   const reorderFaqs = useReorderFaqs(studyId);
 
   const handleChange = orderedFaqs => {
     animateNextLayout();
-    reorderFaqs.mutate(orderedFaqs, {
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
-    });
+    reorderFaqs.mutate(orderedFaqs, { onError: showError });
   };
 
   return (

@@ -5,20 +5,14 @@ import {
   NewPasswordField,
 } from '../../components/auth/AccountFields';
 import FormSubmit from '../../components/auth/FormSubmit';
-import {
-  Notice,
-  OfflineBanner,
-  Screen,
-  useToast,
-  useUnsavedChangesGuard,
-} from '../../components/common';
+import { Notice, OfflineBanner, Screen } from '../../components/common';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useChangePassword } from '../../hooks/useAccountSecurity';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
-const ChangePasswordScreen = ({ navigation }) => {
+const ChangePasswordScreen = () => {
   const { t } = useTranslation();
-  const showToast = useToast();
   const isOffline = useIsOffline();
   const changePassword = useChangePassword();
   const form = useAccountForm({
@@ -26,12 +20,10 @@ const ChangePasswordScreen = ({ navigation }) => {
     fieldByErrorCode: { wrong_password: 'currentPassword' },
     onSubmit: async passwords => {
       await changePassword.mutateAsync(passwords);
-      showToast(t('settings.password.done'));
-      allowLeave();
-      navigation.goBack();
+      closeEditor(t('settings.password.done'));
     },
   });
-  const allowLeave = useUnsavedChangesGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
 
   return (
     <Screen

@@ -25,7 +25,7 @@ const getCacheFactory = memoizeByObject(platform =>
 export const getDocumentCache = ({ platform, account }) =>
   getCacheFactory(platform)(account);
 
-/** Removes every trace of the account's documents. account.isClosed must be true. */
+/** Removes the account's copies, downloads and pending openings. account.isClosed must be true. */
 export const clearDocuments = async context => {
   const { copyStore, downloadStore } = getDocumentCache(context);
   await downloadStore.cancelWhere(() => true);

@@ -1,8 +1,9 @@
 import { isCopyCurrent } from '../../utils/documents';
+import { omitWithdrawn } from '../../utils/enrolments';
 import { logError } from '../../utils/logError';
 import { isVisitUpcoming } from '../../utils/visits';
 import { getOwnDocumentsQuery } from '../queries/ownDocuments';
-import { omitWithdrawn, readSyncInputs } from '../sync/syncInputs';
+import { readSyncInputs } from '../sync/syncInputs';
 import { getDocumentCache } from './documentCache';
 import { sendPendingOpenings } from './openings';
 

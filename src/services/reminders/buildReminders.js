@@ -1,13 +1,6 @@
 import { i18n } from '../../i18n';
+import { formatVisitTime } from '../../utils/notificationText';
 import { getVisitReminders, isVisitUpcoming } from '../../utils/visits';
-
-/** Returns the date and time of a visit as an absolute text: delivery can be late. */
-export const formatVisitTime = ({ startsAt, studyTimezone }, formatters) =>
-  formatters.appendStudyTime(
-    formatters.formatDateAtTime(startsAt),
-    startsAt,
-    studyTimezone,
-  );
 
 const getReminderText = (visit, instruction, { formatters, showDetails }) => {
   const t = i18n.getFixedT(formatters.language, null, 'reminders.system');

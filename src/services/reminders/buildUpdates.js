@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatVisitTime } from './buildReminders';
+import { formatVisitTime } from '../../utils/notificationText';
 
 // Android drops an app's further notifications, reminders included, once too many are displayed.
 const MAX_UPDATE_COUNT = 20;

@@ -1,4 +1,7 @@
-import { findOutdated, hasSameText } from './findOutdated';
+import {
+  findOutdatedNotifications,
+  hasSameText,
+} from './outdatedNotifications';
 
 /** Android documents 50 pending triggers; iOS keeps 64. */
 const MAX_TRIGGER_COUNT = 50;
@@ -25,7 +28,7 @@ const isScheduled = (expected, triggers) => {
  * outdated it cannot be rescheduled, so the current text is displayed instead.
  *
  * @param options.reminders The result of buildReminders.
- * @param options.shouldRearm Rewrites unchanged triggers too: after a force
+ * @param options.shouldReschedule Rewrites unchanged triggers too: after a force
  *   stop they are still listed, but never fire.
  * @returns {{method: string, argument: *}[]}
  */
@@ -35,14 +38,14 @@ export const planReminderChanges = ({
   displayed,
   now,
   isExact,
-  shouldRearm,
+  shouldReschedule,
 }) => {
   const lateReminders = reminders.filter(
     ({ id, timestamp }) => timestamp <= now && findById(triggers, id),
   );
-  const rewordedReminders = findOutdated(lateReminders, triggers);
+  const outdatedReminders = findOutdatedNotifications(lateReminders, triggers);
   const retainedReminders = lateReminders.filter(
-    reminder => !rewordedReminders.includes(reminder),
+    reminder => !outdatedReminders.includes(reminder),
   );
   const futureTriggers = reminders
     .filter(({ timestamp }) => timestamp > now)
@@ -51,16 +54,19 @@ export const planReminderChanges = ({
   const expectedIds = getIds([...retainedReminders, ...futureTriggers]);
 
   return [
-    ...toCalls('cancelDisplayed', getIds(findOutdated(displayed, reminders))),
+    ...toCalls(
+      'cancelDisplayed',
+      getIds(findOutdatedNotifications(displayed, reminders)),
+    ),
     ...toCalls(
       'cancelTrigger',
       getIds(triggers).filter(id => !expectedIds.includes(id)),
     ),
-    ...toCalls('display', rewordedReminders),
+    ...toCalls('display', outdatedReminders),
     ...toCalls(
       'scheduleTrigger',
       futureTriggers.filter(
-        trigger => shouldRearm || !isScheduled(trigger, triggers),
+        trigger => shouldReschedule || !isScheduled(trigger, triggers),
       ),
     ),
   ];

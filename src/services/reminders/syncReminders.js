@@ -5,7 +5,7 @@ import { planReminderChanges } from './planReminderChanges';
 /** Reconciles the phone's triggers and displayed reminders with `visits`. */
 export const syncReminders = async (
   notifications,
-  { isExact, shouldRearm, ...reminderOptions },
+  { isExact, shouldReschedule, ...reminderOptions },
 ) => {
   const triggers = await notifications.listTriggers();
   const displayed = await notifications.listDisplayed();
@@ -16,7 +16,7 @@ export const syncReminders = async (
     displayed: displayed.filter(({ data }) => data.type === 'reminder'),
     now,
     isExact,
-    shouldRearm,
+    shouldReschedule,
   });
   await applyEach(changes, ({ method, argument }) =>
     notifications[method](argument),

@@ -1,6 +1,6 @@
 import { applyEach } from '../../utils/applyEach';
 import { buildUpdates } from './buildUpdates';
-import { findOutdated } from './findOutdated';
+import { findOutdatedNotifications } from './outdatedNotifications';
 
 const KNOWN_IDS_PREFERENCE = 'knownNotificationIds';
 
@@ -20,7 +20,7 @@ export const syncUpdates = async (
   const displayed = (await notifications.listDisplayed()).filter(
     ({ data }) => data.type !== 'reminder',
   );
-  await applyEach(findOutdated(displayed, updates), ({ id }) =>
+  await applyEach(findOutdatedNotifications(displayed, updates), ({ id }) =>
     notifications.cancelDisplayed(id),
   );
 

@@ -17,7 +17,10 @@ export const getNotificationStatusStore = memoizeByObject(() =>
   createStore({ isGranted: null, canScheduleExact: null, hasFailed: false }),
 );
 
-const reconcile = async ({ platform, account }, { shouldRearm }) => {
+const reconcileNotifications = async (
+  { platform, account },
+  { shouldReschedule },
+) => {
   const { notifications, appState } = platform;
   const permissions = await notifications.getPermissions();
   getNotificationStatusStore(account).setState(permissions);
@@ -38,7 +41,7 @@ const reconcile = async ({ platform, account }, { shouldRearm }) => {
     ...textOptions,
     visits: isEnabled ? visits : [],
     isExact: permissions.canScheduleExact,
-    shouldRearm,
+    shouldReschedule,
   };
   const updateOptions = {
     ...textOptions,
@@ -66,7 +69,7 @@ export const runNotificationSync = (context, options) =>
     }
     const statusStore = getNotificationStatusStore(context.account);
     try {
-      await reconcile(context, options);
+      await reconcileNotifications(context, options);
       statusStore.setState({ hasFailed: false });
     } catch (error) {
       logError('runNotificationSync', error);

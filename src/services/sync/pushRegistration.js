@@ -12,7 +12,7 @@ const TOKEN_PREFERENCE = 'pushToken';
 // One queue for the phone, so an account registers after the previous one has unregistered.
 const getQueue = memoizeByObject(createSerialQueue);
 
-const enqueue = (platform, task) =>
+const enqueueTask = (platform, task) =>
   getQueue(platform)(task).catch(error => logError('pushGateway', error));
 
 const getToken = ({ preferences }) => preferences.get(TOKEN_PREFERENCE, null);
@@ -23,7 +23,7 @@ export const hasPushService = (account, me) =>
   me.pushToken !== null &&
   me.pushToken === getToken(account);
 
-const register = async ({ platform, account }) => {
+const registerToken = async ({ platform, account }) => {
   const pushToken = createUuid();
   const isReachable = await platform.pushGateway.register(pushToken);
   if (isReachable && !account.isClosed) {
@@ -32,14 +32,14 @@ const register = async ({ platform, account }) => {
   }
 };
 
-const unregister = async ({ platform, account }) => {
+const unregisterToken = async ({ platform, account }) => {
   await platform.pushGateway.unregister();
   await account.preferences.set(TOKEN_PREFERENCE, null);
 };
 
 /** Registers or unregisters this phone to match me.pushEnabled. Never rejects. */
 export const syncPushRegistration = context =>
-  enqueue(context.platform, async () => {
+  enqueueTask(context.platform, async () => {
     const { account } = context;
     const { me } = readSyncInputs(account);
     if (account.isClosed || !me) {
@@ -47,17 +47,17 @@ export const syncPushRegistration = context =>
     }
     const hasToken = getToken(account) !== null;
     if (!me.pushEnabled && hasToken) {
-      await unregister(context);
+      await unregisterToken(context);
     }
-    // An account has one pushToken. A phone whose token was replaced leaves it so.
+    // An account has one pushToken. A phone whose token was replaced does not register again.
     const needsToken = !hasToken || me.pushToken === null;
     if (me.pushEnabled && me.channels.push && needsToken) {
-      await register(context);
+      await registerToken(context);
     }
   });
 
 export const stopPushRegistration = ({ platform, account }) => {
   // Not awaited: a slow push service must not delay the sign-out.
-  enqueue(platform, platform.pushGateway.unregister);
+  enqueueTask(platform, platform.pushGateway.unregister);
   return account.preferences.set(TOKEN_PREFERENCE, null);
 };

@@ -1,3 +1,4 @@
+import { omitWithdrawn } from '../../utils/enrolments';
 import { getMeQuery } from '../queries/me';
 import { getNotificationsQuery } from '../queries/notifications';
 import { getOwnVisitsQuery } from '../queries/ownVisits';
@@ -17,21 +18,6 @@ export const refetchSyncInputs = account => {
     queryClient.prefetchQuery({ ...visits, staleTime: 0 }),
     queryClient.prefetchInfiniteQuery({ ...notifications, staleTime: 0 }),
   ]);
-};
-
-// A withdrawal in `me` takes effect even if the other lists could not be refetched.
-export const omitWithdrawn = (items, me) => {
-  const getStudyIds = status =>
-    me.enrolments
-      .filter(enrolment => enrolment.status === status)
-      .map(({ studyId }) => studyId);
-  const activeIds = getStudyIds('active');
-  const endedIds = getStudyIds('withdrawn').filter(
-    id => !activeIds.includes(id),
-  );
-  return activeIds.length === 0
-    ? []
-    : items?.filter(({ studyId }) => !endedIds.includes(studyId));
 };
 
 /**

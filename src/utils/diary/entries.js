@@ -1,3 +1,4 @@
+import { groupByKey } from '../collections';
 import { normalizeSearchText } from '../searchText';
 import { toWallClockAtOffset } from '../timeZones';
 
@@ -20,14 +21,10 @@ export const describeSeverityOrDose = ({ severity, dose }, t) =>
 
 /** Keeps the first of the entries that share a title and dose. */
 export const removeRepeatedEntries = entries => {
-  const entriesByKey = new Map();
-  for (const entry of entries) {
-    const key = normalizeSearchText(`${entry.title} ${entry.dose ?? ''}`);
-    if (!entriesByKey.has(key)) {
-      entriesByKey.set(key, entry);
-    }
-  }
-  return [...entriesByKey.values()];
+  const entriesByKey = groupByKey(entries, ({ title, dose }) =>
+    normalizeSearchText(`${title} ${dose ?? ''}`),
+  );
+  return Array.from(entriesByKey.values(), ([firstEntry]) => firstEntry);
 };
 
 /** Returns list rows: a `{date}` row before each day's `{entry}` rows. */

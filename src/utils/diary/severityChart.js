@@ -1,3 +1,4 @@
+import { groupByKey } from '../collections';
 import { normalizeSearchText } from '../searchText';
 import { countDaysBetween } from '../timeZones';
 import { MAX_SEVERITY } from './entries';
@@ -6,7 +7,7 @@ const LABELLED_SEVERITIES = [1, 3, 5];
 const MIN_BAR_WIDTH = 1.5;
 const MAX_BAR_WIDTH = 12;
 const BAR_WIDTH_RATIO = 0.7;
-// Leaves room for the label of the top grid line.
+// Reserves space for the label of the top grid line.
 const SCALE_MAXIMUM = MAX_SEVERITY + 0.6;
 
 const createSeries = (key, entries) => {
@@ -34,14 +35,10 @@ const createSeries = (key, entries) => {
  * @param entries Newest first.
  */
 export const createSymptomSeries = entries => {
-  const entriesByKey = new Map();
-  for (const entry of entries.filter(({ severity }) => severity !== null)) {
-    const key = normalizeSearchText(entry.title);
-    if (!entriesByKey.has(key)) {
-      entriesByKey.set(key, []);
-    }
-    entriesByKey.get(key).push(entry);
-  }
+  const entriesByKey = groupByKey(
+    entries.filter(({ severity }) => severity !== null),
+    ({ title }) => normalizeSearchText(title),
+  );
   return [...entriesByKey]
     .map(([key, symptomEntries]) => createSeries(key, symptomEntries))
     .sort((first, second) => second.entryCount - first.entryCount);

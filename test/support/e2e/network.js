@@ -30,7 +30,7 @@ const holdRoute = async (page, endpoint) => {
   return releaseRequests;
 };
 
-/** Answers requests with `json` in place of the server, until the returned function is called. */
+/** Answers requests with `json` instead of the server, until the returned function is called. */
 const stubRoute = (page, endpoint, json, status = 200) =>
   interceptEndpoint(page, endpoint, route => route.fulfill({ status, json }));
 

@@ -11,7 +11,7 @@ const CAPTURE_TIMEOUT_MS = 60000;
 
 /**
  * Checks the page with axe in light and dark and, when SCREENSHOTS is set, writes its
- * pictures. `stateName` is a path such as 'plan/empty'. Wait for the state before calling.
+ * screenshots. `stateName` is a path such as 'plan/empty'. Wait for the state before calling.
  */
 const captureState = async (page, stateName) => {
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);

@@ -31,7 +31,7 @@ const renderRow = cells =>
     '',
   )}</div>`;
 
-/** Writes one picture: each display in light and dark, then the content below the fold. */
+/** Writes one image: each display in light and dark, then the content below the fold. */
 const writeContactSheet = async ({ browser, captures, outputPath }) => {
   const page = await browser.newPage({
     viewport: { width: SHEET_WIDTH, height: COLUMN_HEIGHT },

@@ -210,7 +210,7 @@ describe('sync', () => {
     expect(countDownloads(api)).toBe(1);
   });
 
-  test('fetching ahead is not an opening', async () => {
+  test('a prefetch is not an opening', async () => {
     const phone = await createPhone();
     phone.api.addVisit({ directionsDocId: phone.id });
 

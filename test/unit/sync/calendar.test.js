@@ -63,7 +63,7 @@ test('writes "Study visit" with its time and location', async () => {
   });
 });
 
-test('takes the details out of existing events when they are turned off', async () => {
+test('removes the details from existing events when they are turned off', async () => {
   await phone.setCalendarSettings({ showDetails: true });
   await phone.sync();
   expect(phone.getEvents()[0]).toMatchObject({

@@ -24,34 +24,34 @@ const getInstant = ({ now }, hours) =>
 const listVisits = ({ study }) =>
   study.api.actAs(study.participant).get('/visits').items;
 
-const withVisit = (world, index, edit) => {
-  const visits = listVisits(world);
+const withVisit = (model, index, edit) => {
+  const visits = listVisits(model);
   return visits.length > 0 && edit(visits[index % visits.length]);
 };
 
-const editVisit = (world, index, changes) =>
-  withVisit(world, index, visit => world.study.editVisit(visit, changes));
+const editVisit = (model, index, changes) =>
+  withVisit(model, index, visit => model.study.editVisit(visit, changes));
 
 const OPERATIONS = {
-  book: (world, { hours, offsets }) =>
-    world.study.api.addVisit({
-      startsAt: getInstant(world, hours),
+  book: (model, { hours, offsets }) =>
+    model.study.api.addVisit({
+      startsAt: getInstant(model, hours),
       instructions: toInstructions(offsets),
     }),
-  move: (world, { index, hours }) =>
-    editVisit(world, index, { startsAt: getInstant(world, hours) }),
-  relocate: (world, { index, hours }) =>
-    editVisit(world, index, { location: `Room ${hours}` }),
-  instruct: (world, { index, offsets }) =>
-    editVisit(world, index, { instructions: toInstructions(offsets) }),
-  cancel: (world, { index }) =>
-    editVisit(world, index, { status: 'cancelled' }),
-  reinstate: (world, { index }) =>
-    editVisit(world, index, { status: 'scheduled' }),
-  void: (world, { index }) => withVisit(world, index, world.study.voidVisit),
-  advanceClock: (world, { hours }) => {
-    world.now += (hours % 48) * 60 * MINUTE_MS;
-    setNow(new Date(world.now).toISOString());
+  move: (model, { index, hours }) =>
+    editVisit(model, index, { startsAt: getInstant(model, hours) }),
+  relocate: (model, { index, hours }) =>
+    editVisit(model, index, { location: `Room ${hours}` }),
+  instruct: (model, { index, offsets }) =>
+    editVisit(model, index, { instructions: toInstructions(offsets) }),
+  cancel: (model, { index }) =>
+    editVisit(model, index, { status: 'cancelled' }),
+  reinstate: (model, { index }) =>
+    editVisit(model, index, { status: 'scheduled' }),
+  void: (model, { index }) => withVisit(model, index, model.study.voidVisit),
+  advanceClock: (model, { hours }) => {
+    model.now += (hours % 48) * 60 * MINUTE_MS;
+    setNow(new Date(model.now).toISOString());
   },
   sync: ({ phone }) => phone.sync(),
   syncTwiceAtOnce: ({ phone }) => Promise.all([phone.sync(), phone.sync()]),
@@ -65,9 +65,9 @@ const OPERATIONS = {
     }),
   deleteLinks: ({ phone }) =>
     phone.getAccount().database.execute('DELETE FROM calendar_links'),
-  chooseCalendar: (world, { index }) => {
-    world.calendarId = index % 2 === 0 ? '1' : '2';
-    return world.phone.setCalendarSettings({ calendarId: world.calendarId });
+  chooseCalendar: (model, { index }) => {
+    model.calendarId = index % 2 === 0 ? '1' : '2';
+    return model.phone.setCalendarSettings({ calendarId: model.calendarId });
   },
 };
 
@@ -100,9 +100,9 @@ const getExpectedEvents = (visits, calendarId) =>
 
 const toSortedJson = items => items.map(item => JSON.stringify(item)).sort();
 
-const assertReconciled = world => {
-  const { phone, now, calendarId } = world;
-  const visits = listVisits(world).filter(
+const assertReconciled = model => {
+  const { phone, now, calendarId } = model;
+  const visits = listVisits(model).filter(
     ({ status }) => status !== 'cancelled',
   );
   const reminders = phone
@@ -133,13 +133,13 @@ test('after any edits and syncs, triggers and events match the visit list and a 
         const study = createStudy();
         const phone = await createSyncedPhone(study);
         const now = Date.parse(DEFAULT_NOW);
-        const world = { study, phone, now, calendarId: '1' };
+        const model = { study, phone, now, calendarId: '1' };
         for (const { name, ...parameters } of operations) {
-          await OPERATIONS[name](world, parameters);
+          await OPERATIONS[name](model, parameters);
         }
 
         await phone.sync();
-        assertReconciled(world);
+        assertReconciled(model);
 
         const getWrites = recordWrites(phone.platform);
         await phone.sync();

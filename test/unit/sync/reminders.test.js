@@ -37,7 +37,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('words a reminder without the study, title or instruction by default', async () => {
+test('formats a reminder without the study, title or instruction by default', async () => {
   await syncVisit();
 
   expect(phone.getTriggers()).toMatchObject([
@@ -49,7 +49,7 @@ test('words a reminder without the study, title or instruction by default', asyn
   ]);
 });
 
-test('rewords pending reminders when details are turned on', async () => {
+test('updates the text of pending reminders when details are turned on', async () => {
   await syncVisit({ title: 'Blood tests' });
 
   study.participant.showNotificationDetails = true;
@@ -107,7 +107,7 @@ test('raises nothing for a reminder whose time had passed when it was saved', as
   expect([...phone.getTriggers(), ...getDeliveredReminders()]).toEqual([]);
 });
 
-test('rewords a reminder in the new time zone without moving it', async () => {
+test('updates the text of a reminder in the new time zone without moving it', async () => {
   await syncVisit();
 
   phone.platform.device.setTimeZone('Europe/Berlin');
@@ -243,7 +243,7 @@ describe('without the exact-alarm permission', () => {
     expect(phone.getTriggers()).toMatchObject([{ isExact: true }]);
   });
 
-  test('neither cancels nor doubles a late trigger', async () => {
+  test('neither cancels nor duplicates a late trigger', async () => {
     await syncVisit();
     setNow(AFTER_DUE_AT);
 

@@ -47,7 +47,7 @@ test('signing in again restores the triggers and events', async () => {
   expect(phone.getEvents()).toHaveLength(2);
 });
 
-test('a sync in flight or queued schedules nothing that outlasts the sign-out', async () => {
+test('a sync in flight or queued schedules nothing that remains after the sign-out', async () => {
   const { platform } = phone;
   const { scheduleTrigger } = platform.notifications;
   let signOutResult;
@@ -60,7 +60,7 @@ test('a sync in flight or queued schedules nothing that outlasts the sign-out', 
     });
   const context = { platform, account: phone.getAccount() };
 
-  await syncDevice(context, { shouldRearm: true });
+  await syncDevice(context, { shouldReschedule: true });
   await Promise.all([signOutResult, syncDevice(context)]);
 
   expect(phone.getTriggers()).toEqual([]);

@@ -1,8 +1,8 @@
 export const hasSameText = (first, second) =>
   first.title === second.title && first.body === second.body;
 
-/** Returns the notifications that `expected` lacks or words differently. */
-export const findOutdated = (notifications, expected) =>
+/** Returns the notifications that `expected` lacks or has with a different text. */
+export const findOutdatedNotifications = (notifications, expected) =>
   notifications.filter(
     notification =>
       !expected.some(

@@ -1,3 +1,0 @@
-import CalendarSyncScreen from '../../screens/participant/CalendarSyncScreen';
-
-export const CALENDAR_SCREENS = { CalendarSync: CalendarSyncScreen };
