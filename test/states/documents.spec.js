@@ -7,7 +7,6 @@ const {
   failRoute,
   holdRoute,
   relaunchApp,
-  reopenApp,
   setOffline,
 } = require('../support/e2e');
 const { getButton } = require('../support/e2e/account');
@@ -64,27 +63,26 @@ const holdDownloads = page =>
 
 /** Captures the loading, error and empty states of the Documents tab. */
 const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
-  let releaseList;
+  let restoreList;
   const page = await openPhone({
     user,
     beforeLaunch: async phone => {
-      releaseList = await holdRoute(phone, 'GET /documents');
+      restoreList = await failRoute(phone, 'GET /documents');
     },
   });
+  await openTab(page);
+  await captureWithText(page, 'This did not load', `${area}/error`);
+
+  const releaseList = await holdRoute(page, 'GET /documents');
+  await restoreList();
+  await relaunchApp(page);
   await openTab(page);
   await expect(
     page.getByRole('progressbar', { name: 'Loading' }),
   ).toBeVisible();
   await captureState(page, `${area}/loading`);
 
-  const restoreList = await failRoute(page, 'GET /documents');
   releaseList();
-  await relaunchApp(page);
-  await openTab(page);
-  await captureWithText(page, 'This did not load', `${area}/error`);
-
-  await restoreList();
-  await reopenApp(page);
   await captureWithText(page, 'No documents yet', `${area}/empty`);
 };
 
