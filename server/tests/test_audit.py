@@ -56,6 +56,7 @@ def test_update_records_who_when_what_and_why(coordinator, study, visit, clock):
         "entityId": visit["id"],
         "action": "update",
         "participantNumber": "H2-021",
+        "visitTitle": "Week 4 blood tests",
         "oldValues": {"startsAt": "2027-03-09T08:00:00Z", "status": "scheduled"},
         "newValues": {"startsAt": "2027-03-09T09:00:00Z", "status": "rescheduled"},
         "reason": "Lab closed",

@@ -117,6 +117,10 @@ const createSessionStore = platform => {
   /** Signs in with the response of any route that returns a token. */
   const startSession = ({ accessToken, user }) =>
     enqueueStorageTask(async () => {
+      // A slow response to an abandoned form must not replace the open account.
+      if (store.getState().account) {
+        return;
+      }
       const credentials = { accessToken, userId: user.id, role: user.role };
       await saveCredentials(platform, credentials);
       await activateAccount(credentials, user);

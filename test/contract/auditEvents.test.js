@@ -20,6 +20,7 @@ describeContract(backend => {
       createdAt: expect.any(String),
       actorName: 'Dana Whitfield',
       actorRole: 'coordinator',
+      visitTitle: visit.title,
       entityType: 'visit',
       entityId: scenario.visit.id,
       action: 'update',

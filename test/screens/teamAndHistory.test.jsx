@@ -99,3 +99,15 @@ test('shares no error body when the export fails', async () => {
   ).toBeOnTheScreen();
   expect(platform.share.getShares()).toEqual([]);
 });
+
+test('names the visit of a change', async () => {
+  const fixture = createEnrolledParticipant();
+  const visit = fixture.api.addVisit({ title: 'Heart scan' });
+  fixture.updateVisit(visit, { location: 'Room 3' });
+
+  await openStudyPage(fixture, 'Audit trail');
+
+  expect(
+    await screen.findByText('Visit changed · Heart scan · P-001'),
+  ).toBeOnTheScreen();
+});

@@ -55,7 +55,10 @@ const listEvents = (store, user, query) => {
   const rows = listManagedRows(store, user, store.auditEvents, query);
   return sortNewestFirst(
     filterByQuery(rows, query, ['visitId', 'enrolmentId']),
-  ).map(row => pickFields(row, EVENT_FIELDS));
+  ).map(row => ({
+    ...pickFields(row, EVENT_FIELDS),
+    visitTitle: findById(store.visits, row.entityId)?.title ?? null,
+  }));
 };
 
 const exportEvents = (store, { user, params }) =>

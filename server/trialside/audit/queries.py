@@ -6,6 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from trialside.audit.models import AuditEvent
 from trialside.audit.schemas import AuditEventRead
 from trialside.pagination import Page, PageRequest, fetch_page
+from trialside.visits.models import Visit
+
+VISIT_TITLE = select(Visit.title).where(Visit.id == AuditEvent.entity_id).label("visit_title")
 
 
 async def list_audit_events(
@@ -17,7 +20,7 @@ async def list_audit_events(
     enrolment_id: UUID | None = None,
     is_descending: bool = True,
 ) -> Page[AuditEventRead]:
-    statement = select(AuditEvent.__table__).where(AuditEvent.study_id == study_id)
+    statement = select(AuditEvent.__table__, VISIT_TITLE).where(AuditEvent.study_id == study_id)
     if visit_id is not None:
         statement = statement.where(AuditEvent.entity_id == visit_id)
     if enrolment_id is not None:

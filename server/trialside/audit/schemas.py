@@ -2,6 +2,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from pydantic import Field
+
 from trialside.accounts.models import Role
 from trialside.audit.models import AuditAction, EntityType
 from trialside.schemas import ApiModel
@@ -16,6 +18,7 @@ class AuditEventRead(ApiModel):
     entity_id: UUID
     action: AuditAction
     participant_number: str | None
+    visit_title: str | None = Field(description="The current title, if the entity is a visit.")
     old_values: dict[str, Any] | None
     new_values: dict[str, Any] | None
     reason: str | None

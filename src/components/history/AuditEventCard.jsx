@@ -42,7 +42,9 @@ const AuditEventCard = ({ event, timeZone }) => {
   return (
     <ListCard
       {...TILES_BY_ENTITY_TYPE[entityType]}
-      title={[title, participantNumber].filter(Boolean).join(' · ')}
+      title={[title, event.visitTitle, participantNumber]
+        .filter(Boolean)
+        .join(' · ')}
       subtitle={`${actor} · ${formatters.formatDateAndTime(
         event.createdAt,
         'dayMonthYear',
