@@ -20,7 +20,7 @@ describeContract(backend => {
       createdAt: expect.any(String),
       actorName: 'Dana Whitfield',
       actorRole: 'coordinator',
-      visitTitle: visit.title,
+      visitTitle: scenario.visit.title,
       entityType: 'visit',
       entityId: scenario.visit.id,
       action: 'update',

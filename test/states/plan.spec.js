@@ -7,6 +7,7 @@ const {
   holdRoute,
   relaunchApp,
   setOffline,
+  stubRoute,
 } = require('../support/e2e');
 const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
@@ -194,5 +195,24 @@ test('study contacts, the trial card and the end of participation', async ({
     page,
     'Trialside cannot open its saved data',
     'launch/storage-error',
+  );
+});
+
+test('the recovery screen after a render error', async ({
+  factories,
+  openPhone,
+}) => {
+  const { participant } = await factories.createStudyWithParticipant();
+  const page = await openPhone({
+    user: participant,
+    beforeLaunch: newPage => stubRoute(newPage, 'GET /faqs', { items: [null] }),
+  });
+
+  await page.getByRole('tab', { name: 'FAQs' }).click();
+
+  await captureWhenVisible(
+    page,
+    'This screen could not be shown',
+    'launch/recovery',
   );
 });

@@ -2,6 +2,7 @@ const { randomUUID } = require('crypto');
 
 const {
   test,
+  captureState,
   failRoute,
   getInstant,
   holdRoute,
@@ -116,18 +117,6 @@ test('the team', async ({ factories, openPhone }) => {
   const page = await openPhone({ user: coordinator });
   await openStudy(page);
 
-  const stopFailing = await failRoute(page, 'GET /studies/*/team');
-  await chooseMenuAction(page, 'Team');
-  await captureWhenVisible(page, 'This did not load', 'team/error');
-  await stopFailing();
-  await goBack(page);
-
-  const release = await holdRoute(page, 'GET /audit-events');
-  await chooseMenuAction(page, 'Audit trail');
-  await captureWhenVisible(page, 'Export as CSV', 'history/loading');
-  await release();
-  await goBack(page);
-
   await chooseMenuAction(page, 'Team');
   await captureWhenVisible(page, 'sam.reed@example.org', 'team/content');
   await getButton(page, 'Invite a colleague').click();
@@ -138,4 +127,49 @@ test('the team', async ({ factories, openPhone }) => {
     'reconnect to save',
     'team/invite-invalid-offline',
   );
+});
+
+const STUDY_PAGES = [
+  [
+    'protocol',
+    'GET /visit-templates',
+    page => chooseMenuAction(page, 'Protocol schedule'),
+  ],
+  ['team', 'GET /studies/*/team', page => chooseMenuAction(page, 'Team')],
+  [
+    'history',
+    'GET /audit-events',
+    page => chooseMenuAction(page, 'Audit trail'),
+  ],
+  [
+    'faq-admin',
+    'GET /faqs',
+    page => page.getByRole('tab', { name: 'FAQs' }).click(),
+  ],
+];
+
+STUDY_PAGES.forEach(([area, endpoint, openPage]) => {
+  test(`${area} while loading, failing and offline`, async ({
+    factories,
+    openPhone,
+  }) => {
+    const coordinator = await factories.createCoordinator();
+    await factories.createStudy(coordinator);
+    const openWithRoute = async interceptRoute => {
+      const page = await openPhone({ user: coordinator });
+      await interceptRoute(page, endpoint);
+      await openStudy(page);
+      await openPage(page);
+      return page;
+    };
+
+    const loadingPage = await openWithRoute(holdRoute);
+    await loadingPage.getByRole('progressbar').waitFor();
+    await captureState(loadingPage, `${area}/loading`);
+
+    const page = await openWithRoute(failRoute);
+    await captureWhenVisible(page, 'This did not load', `${area}/error`);
+    await setOffline(page, true);
+    await captureWhenVisible(page, 'Offline', `${area}/offline`);
+  });
 });
