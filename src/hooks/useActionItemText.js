@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { toEpochMs } from '../utils/timeZones';
+import { describeCodeExpiry, isCodeExpired } from '../utils/enrolments';
 import { useFormatters } from './useFormatters';
 import { useNow } from './useNow';
 
 /** Returns the participant's name and the title and subtitle of an action item. */
 export const useActionItemText = (item, timeZone) => {
   const { t } = useTranslation();
-  const { formatDateAndTime, formatDayDistance } = useFormatters(timeZone);
+  const formatters = useFormatters(timeZone);
   const now = useNow();
   const { kind, participantName, participantNumber, visit, codeExpiresAt } =
     item;
@@ -20,19 +20,14 @@ export const useActionItemText = (item, timeZone) => {
       nameUnlessInTitle,
       participantNumber,
       visit.title,
-      formatDateAndTime(visit.startsAt),
+      formatters.formatDateAndTime(visit.startsAt),
     ];
     return { name, title, subtitle: parts.filter(Boolean).join(' · ') };
   }
-  if (toEpochMs(codeExpiresAt) <= now) {
-    return {
-      name,
-      title: t('errors.code_expired'),
-      subtitle: participantNumber,
-    };
+  const expiry = describeCodeExpiry(codeExpiresAt, now, formatters);
+  if (isCodeExpired(item, now)) {
+    return { name, title: expiry, subtitle: participantNumber };
   }
-  const expiry = t('coordinator.code.expiresIn', {
-    distance: formatDayDistance(codeExpiresAt, now),
-  });
+
   return { name, title, subtitle: `${participantNumber} · ${expiry}` };
 };

@@ -1,7 +1,16 @@
+import { i18n } from '../i18n';
 import { toEpochMs } from './timeZones';
 
 export const isCodeExpired = (enrolment, now) =>
   toEpochMs(enrolment.codeExpiresAt) <= toEpochMs(now);
+
+/** Returns the text that says when a code expires, or that it has expired. */
+export const describeCodeExpiry = (expiresAt, now, formatters) =>
+  toEpochMs(expiresAt) <= toEpochMs(now)
+    ? i18n.t('errors.code_expired')
+    : i18n.t('coordinator.code.expiresIn', {
+        distance: formatters.formatDayDistance(expiresAt, now),
+      });
 
 // A withdrawal in `me` takes effect even if the other lists could not be refetched.
 export const omitWithdrawn = (items, me) => {

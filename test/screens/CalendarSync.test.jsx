@@ -1,12 +1,13 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createStudy } from '../support/headlessPhone';
+import {
+  pressButton,
+  pressControl,
+  selectOption,
+  toggleSwitch,
+} from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createStudyWithActions } from '../support/scenarios';
 
 const HOME_CALENDAR = {
   id: '1',
@@ -15,16 +16,8 @@ const HOME_CALENDAR = {
   isWritable: true,
 };
 
-const user = userEvent.setup();
-
-const press = async name =>
-  user.press(await screen.findByRole('button', { name }));
-
-const toggle = async name =>
-  user.press(await screen.findByRole('switch', { name }));
-
 const launchApp = async (calendarState = {}) => {
-  const study = createStudy({ pushEnabled: false });
+  const study = createStudyWithActions({ pushEnabled: false });
   const visit = study.api.addVisit({ title: 'Blood tests' });
   const app = await renderApp({
     api: study.api,
@@ -41,16 +34,12 @@ const launchApp = async (calendarState = {}) => {
 
 const turnOnSync = async calendarState => {
   const app = await launchApp(calendarState);
-  await press('Sync');
-  await toggle('Sync my visits');
+  await pressButton('Sync');
+  await toggleSwitch('Sync my visits');
   return app;
 };
 
-const chooseCalendar = async calendarId => {
-  await press(/^Calendar, /);
-  fireEvent(screen.getByTestId('picker-wheel'), 'valueChange', calendarId);
-  await press('Done');
-};
+const chooseCalendar = calendarId => selectOption('Calendar', calendarId);
 
 const startSyncing = async () => {
   const app = await turnOnSync();
@@ -86,7 +75,7 @@ test('uses the only writable calendar without asking', async () => {
 test('"Show details" renames the events', async () => {
   const { waitForEvents } = await startSyncing();
 
-  await toggle('Show details');
+  await toggleSwitch('Show details');
 
   await waitForEvents([{ title: 'Blood tests' }]);
 });
@@ -95,7 +84,7 @@ test('"Sync now" recreates an event that was deleted outside the app', async () 
   const { platform, waitForEvents } = await startSyncing();
   platform.calendar.setState({ events: [] });
 
-  await press('Sync now');
+  await pressButton('Sync now');
 
   await waitForEvents([{ calendarId: '2' }]);
 });
@@ -106,8 +95,8 @@ test.each([
 ])('turning sync off with "%s"', async (choice, expectedEvents) => {
   const { waitForEvents } = await startSyncing();
 
-  await toggle('Sync my visits');
-  await press(choice);
+  await toggleSwitch('Sync my visits');
+  await pressButton(choice);
 
   await screen.findByRole('switch', { name: 'Sync my visits', checked: false });
   await waitForEvents(expectedEvents);
@@ -149,18 +138,18 @@ test('shows a failed sync and recovers on retry', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { platform } = await startSyncing();
   platform.calendar.setState({ isFailing: true });
-  await press('Sync now');
+  await pressButton('Sync now');
   await screen.findByText('Your calendar could not be updated');
 
   platform.calendar.setState({ isFailing: false });
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('1 visit in your calendar')).toBeOnTheScreen();
 });
 
 test('warns on Plan when the permission is revoked', async () => {
   const { platform, reopen } = await startSyncing();
-  await press('Back');
+  await pressButton('Back');
 
   platform.calendar.setState({ isGranted: false });
   await reopen();
@@ -173,16 +162,16 @@ test('warns on Plan when the permission is revoked', async () => {
 describe('"Add to calendar" with sync off', () => {
   const pressAddToCalendar = async calendarState => {
     const app = await launchApp(calendarState);
-    await press(/Blood tests/);
-    await press('Add to calendar');
+    await pressButton(/Blood tests/);
+    await pressButton('Add to calendar');
     return app;
   };
 
   test('adds the visit to the calendar that is chosen', async () => {
     const { waitForEvents } = await pressAddToCalendar();
 
-    await user.press(await screen.findByRole('radio', { name: /Family/ }));
-    await press('Add visit');
+    await pressControl('radio', /Family/);
+    await pressButton('Add visit');
 
     await screen.findByRole('button', { name: 'In your calendar' });
     await waitForEvents([{ calendarId: '2' }]);
@@ -193,7 +182,7 @@ describe('"Add to calendar" with sync off', () => {
       isGrantedOnRequest: false,
     });
 
-    await press('Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(platform.links.getOpenedLinks()).toEqual([{ type: 'settings' }]);
   });
@@ -205,7 +194,7 @@ describe('"Add to calendar" with sync off', () => {
       .spyOn(platform.calendar, 'createEvent')
       .mockRejectedValue(new Error('refused'));
 
-    await press('Add visit');
+    await pressButton('Add visit');
 
     expect(
       await screen.findByText('The visit could not be added to your calendar'),

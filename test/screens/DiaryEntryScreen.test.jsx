@@ -1,15 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createEntry } from '../support/diaryEntries';
-import { pressButton } from '../support/forms';
 import {
   fillField,
-  openDiaryTab,
   pickValue,
+  pressButton,
   pressControl,
-  renderDiary,
-} from '../support/renderDiary';
-import { selectOption } from '../support/selectOption';
+  selectOption,
+} from '../support/controls';
+import { createEntry } from '../support/diaryEntries';
+import { openDiaryTab, renderDiary } from '../support/renderDiary';
 
 const TITLE = 'What did you notice?';
 const BODY = 'Details (optional)';

@@ -1,13 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDiaryDatabaseName } from '../../src/services/diary/diary';
+import { fillField, pressButton, pressControl } from '../support/controls';
 import { createEntry } from '../support/diaryEntries';
-import { pressButton } from '../support/forms';
 import {
-  fillField,
   launchWithDiary,
   openDiaryTab,
-  pressControl,
   renderDiary,
 } from '../support/renderDiary';
 

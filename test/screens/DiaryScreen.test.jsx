@@ -2,13 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getDiaryDatabaseName } from '../../src/services/diary/diary';
 import { getSessionStore } from '../../src/services/session';
+import { fillField, pressButton, pressControl } from '../support/controls';
 import { createEntry } from '../support/diaryEntries';
-import { pressButton } from '../support/forms';
 import {
-  fillField,
   launchWithDiary,
   openDiaryTab,
-  pressControl,
   renderDiary,
 } from '../support/renderDiary';
 

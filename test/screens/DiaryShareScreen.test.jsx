@@ -1,14 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createEntry } from '../support/diaryEntries';
-import { pressButton } from '../support/forms';
 import {
   fillField,
-  openDiaryTab,
   pickValue,
+  pressButton,
   pressControl,
-  renderDiary,
-} from '../support/renderDiary';
+} from '../support/controls';
+import { createEntry } from '../support/diaryEntries';
+import { openDiaryTab, renderDiary } from '../support/renderDiary';
 
 const ENTRIES = [
   createEntry({ severity: 2, at: '2027-02-10T09:00-05:00' }),

@@ -1,43 +1,45 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { MAX_FILE_BYTES } from '../../src/utils/documents';
-import { createPdf, listSavedFiles } from '../support/documents';
 import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+  chooseMenuAction,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../support/controls';
+import { createPdf, listSavedFiles } from '../support/documents';
 import { renderApp } from '../support/renderApp';
-import { selectOption } from '../support/selectOption';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const PDF_FILE = new File([createPdf('Wording')], 'Study_leaflet.pdf');
 
 const openDocumentsAdmin = async (scenario = createEnrolledParticipant()) => {
   const { api, coordinator, study } = scenario;
   const { platform } = await renderApp({ api, user: coordinator });
-  await pressByRole('button', new RegExp(study.name));
-  await pressByRole('tab', 'Documents');
+  await pressButton(new RegExp(study.name));
+  await pressControl('tab', 'Documents');
   return { ...scenario, platform };
 };
 
 const chooseFile = async ({ documentPicker }, file) => {
   documentPicker.setNextFile(file);
-  await pressByRole('button', /^Choose a file/);
+  await pressButton(/^Choose a file/);
   await screen.findByText(file.name);
 };
 
 /** Leaves only the audience to be chosen. */
 const fillUploadForm = async (file = PDF_FILE) => {
   const app = await openDocumentsAdmin();
-  await pressByRole('button', 'Upload document');
+  await pressButton('Upload document');
   await chooseFile(app.platform, file);
   await selectOption('Category', 'information_sheet');
   return app;
 };
 
 const chooseMaria = async () => {
-  await pressByRole('radio', 'One participant');
-  await pressByRole('button', /^Participant, /);
-  await pressByRole('button', /^Maria Lopez/);
+  await pressControl('radio', 'One participant');
+  await pressButton(/^Participant, /);
+  await pressButton(/^Maria Lopez/);
 };
 
 const pressUpload = async () =>
@@ -50,7 +52,7 @@ const pressUpload = async () =>
   );
 
 const uploadForWholeStudy = async () => {
-  await pressByRole('radio', 'Whole study');
+  await pressControl('radio', 'Whole study');
   await pressUpload();
 };
 
@@ -58,13 +60,8 @@ const openDocument = async () => {
   const scenario = createEnrolledParticipant();
   const { id } = scenario.api.addDocument();
   const app = await openDocumentsAdmin(scenario);
-  await pressByRole('button', /^Informed consent form, /);
+  await pressButton(/^Informed consent form, /);
   return { ...app, id };
-};
-
-const chooseMenuAction = async name => {
-  await pressByRole('button', 'More options');
-  await pressByRole('button', name);
 };
 
 test("search finds a participant's documents by name", async () => {
@@ -108,7 +105,7 @@ describe('upload', () => {
 
   test('"One participant" without a choice never reaches the whole study', async () => {
     const { api } = await fillUploadForm();
-    await pressByRole('radio', 'One participant');
+    await pressControl('radio', 'One participant');
 
     await pressUpload();
 
@@ -128,7 +125,7 @@ describe('upload', () => {
 
   test('changing back to the whole study drops the participant', async () => {
     const { api } = await fillUploadForm();
-    await pressByRole('radio', 'One participant');
+    await pressControl('radio', 'One participant');
     await pressUpload();
     await screen.findByText('Choose a participant.');
 
@@ -185,7 +182,7 @@ describe('upload', () => {
     const releaseUpload = api.hold('POST /documents');
     await uploadForWholeStudy();
 
-    await pressByRole('button', 'Cancel upload');
+    await pressButton('Cancel upload');
     releaseUpload();
 
     await screen.findByRole('button', { name: 'Upload and notify' });
@@ -206,10 +203,10 @@ describe('upload', () => {
   test('a file that cannot be read is reported', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { platform } = await openDocumentsAdmin();
-    await pressByRole('button', 'Upload document');
+    await pressButton('Upload document');
     platform.documentPicker.failNextPick();
 
-    await pressByRole('button', /^Choose a file/);
+    await pressButton(/^Choose a file/);
 
     expect(await screen.findByText(/could not read that/)).toBeOnTheScreen();
   });
@@ -218,7 +215,7 @@ describe('upload', () => {
 describe('a document', () => {
   test('a new version is listed above the earlier one', async () => {
     const { platform } = await openDocument();
-    await pressByRole('button', 'Upload new version');
+    await pressButton('Upload new version');
     await chooseFile(platform, PDF_FILE);
 
     await pressUpload();
@@ -231,10 +228,10 @@ describe('a document', () => {
 
   test('a preview leaves no file on the phone', async () => {
     const { platform, coordinator } = await openDocument();
-    await pressByRole('button', /^Preview, /);
+    await pressButton(/^Preview, /);
     await screen.findByText('Page 1 of 1');
 
-    await pressByRole('button', 'Back');
+    await pressButton('Back');
 
     await waitFor(async () =>
       expect(await listSavedFiles(platform, coordinator.id)).toEqual([]),
@@ -243,7 +240,7 @@ describe('a document', () => {
 
   test('the audience shows an opening as it happens', async () => {
     const { api, user, id } = await openDocument();
-    await pressByRole('button', /^Opened by 0 of 1/);
+    await pressButton(/^Opened by 0 of 1/);
     await screen.findByText('Not opened yet');
 
     api.actAs(user).post(`/documents/${id}/opened`, { version: 1 });
@@ -256,7 +253,7 @@ describe('a document', () => {
     await chooseMenuAction('Edit details');
     await userEvent.paste(await screen.findByLabelText('Title'), 'Consent B');
 
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Consent B')).toBeOnTheScreen();
   });
@@ -267,7 +264,7 @@ describe('a document', () => {
     await screen.findByText('Remove this document?');
     expect(api.store.documents).toHaveLength(1);
 
-    await pressByRole('button', 'Remove');
+    await pressButton('Remove');
 
     expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
   });

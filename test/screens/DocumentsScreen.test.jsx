@@ -1,11 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../support/controls';
 import { createPdfFile, listSavedFiles } from '../support/documents';
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const CONSENT_ROW = /^Informed consent form, /;
 const PNG_FILE = { name: 'map.png', bytes: Uint8Array.of(0x89, 80, 78, 71) };
@@ -28,7 +26,7 @@ const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
     enrolmentId: enrolment.id,
   });
   const app = await renderApp({ api, user });
-  await pressByRole('tab', 'Documents');
+  await pressControl('tab', 'Documents');
   await screen.findByRole('button', { name: CONSENT_ROW });
   const team = api.actAs(coordinator);
   return {
@@ -47,7 +45,7 @@ const openDocuments = async (file = createPdfFile('First wording', 'End')) => {
 
 const openWithOutdatedCopy = async () => {
   const app = await openDocuments();
-  await pressByRole('button', 'Save all for offline');
+  await pressButton('Save all for offline');
   await waitForSavedCount(2);
   app.addVersion();
   await screen.findByText('New version available');
@@ -67,9 +65,9 @@ test('a row names the category, size, audience and saved state', async () => {
 test('opening downloads the file, shows its pages and marks the row as saved', async () => {
   await openDocuments();
 
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText('Page 1 of 2');
-  await pressByRole('button', 'Back');
+  await pressButton('Back');
 
   expect(
     await screen.findByRole('button', { name: /^Informed.*, Saved on this/ }),
@@ -79,18 +77,18 @@ test('opening downloads the file, shows its pages and marks the row as saved', a
 test('opening is reported to the study team', async () => {
   const { getOpenedCount } = await openDocuments();
 
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
 
   await waitFor(() => expect(getOpenedCount()).toBe(1));
 });
 
 test('the zoom buttons scale a PDF', async () => {
   await openDocuments();
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
 
-  await pressByRole('button', 'Zoom in');
-  await pressByRole('button', 'Zoom in');
-  await pressByRole('button', 'Zoom out');
+  await pressButton('Zoom in');
+  await pressButton('Zoom in');
+  await pressButton('Zoom out');
 
   await waitFor(() =>
     expect(screen.getByTestId('pdf-view')).toHaveStyle({
@@ -101,7 +99,7 @@ test('the zoom buttons scale a PDF', async () => {
 
 test('an image that fails to decode says so', async () => {
   await openDocuments();
-  await pressByRole('button', /^Parking, /);
+  await pressButton(/^Parking, /);
 
   fireEvent(await screen.findByRole('img', { name: 'Parking' }), 'error');
 
@@ -111,7 +109,7 @@ test('an image that fails to decode says so', async () => {
 test('a PDF that cannot be rendered does not count as opened', async () => {
   const { api } = await openDocuments(createPdfFile());
 
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
 
   await screen.findByText('We could not show this file');
   expect(api.requests.filter(({ method }) => method === 'POST')).toEqual([]);
@@ -120,10 +118,10 @@ test('a PDF that cannot be rendered does not count as opened', async () => {
 test('a failed download can be retried in the viewer', async () => {
   const { files } = await openDocuments();
   files.failNextDownload();
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText("The download didn't finish");
 
-  await pressByRole('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText(/First wording/)).toBeOnTheScreen();
 });
@@ -131,10 +129,10 @@ test('a failed download can be retried in the viewer', async () => {
 test('cancelling in the viewer returns to the list and keeps no file', async () => {
   const { files, platform, user } = await openDocuments();
   files.holdDownloads();
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText('Downloading · 50%');
 
-  await pressByRole('button', 'Cancel download');
+  await pressButton('Cancel download');
 
   await screen.findByRole('button', { name: CONSENT_ROW });
   expect(await listSavedFiles(platform, user.id)).toEqual([]);
@@ -143,11 +141,11 @@ test('cancelling in the viewer returns to the list and keeps no file', async () 
 test('Save all continues past a failure, which its row can retry', async () => {
   const { files, getOpenedCount } = await openDocuments();
   files.failNextDownload();
-  await pressByRole('button', 'Save all for offline');
+  await pressButton('Save all for offline');
   await screen.findByText('Some documents were not saved');
   await waitForSavedCount(1);
 
-  await pressByRole('button', 'Try again');
+  await pressButton('Try again');
 
   await waitForSavedCount(2);
   expect(getOpenedCount()).toBe(0);
@@ -156,10 +154,10 @@ test('Save all continues past a failure, which its row can retry', async () => {
 test('stopping Save all starts no further download', async () => {
   const { api, files } = await openDocuments();
   files.holdDownloads();
-  await pressByRole('button', 'Save all for offline');
+  await pressButton('Save all for offline');
   await screen.findByText('Downloading · 50%');
 
-  await pressByRole('button', 'Stop saving');
+  await pressButton('Stop saving');
 
   await screen.findByRole('button', { name: 'Save all for offline' });
   expect(api.requests.filter(({ url }) => /\/file/.test(url))).toHaveLength(1);
@@ -168,7 +166,7 @@ test('stopping Save all starts no further download', async () => {
 test('a document that is not saved opens when the connection returns', async () => {
   const { platform } = await openDocuments();
   platform.network.setConnected(false);
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText(/^You are offline/);
 
   platform.network.setConnected(true);
@@ -183,7 +181,7 @@ test('the list is available offline although its tab was never opened', async ()
   await screen.findByText('No visits scheduled yet');
 
   await relaunch({ isConnected: false });
-  await pressByRole('tab', 'Documents');
+  await pressControl('tab', 'Documents');
 
   expect(await screen.findByText('Informed consent form')).toBeOnTheScreen();
 });
@@ -192,8 +190,8 @@ test('offline, an outdated copy opens with a note', async () => {
   const { relaunch } = await openWithOutdatedCopy();
   await relaunch({ isConnected: false });
 
-  await pressByRole('tab', 'Documents');
-  await pressByRole('button', CONSENT_ROW);
+  await pressControl('tab', 'Documents');
+  await pressButton(CONSENT_ROW);
 
   expect(await screen.findByText(/First wording/)).toBeOnTheScreen();
   expect(screen.getByText('This is an older version')).toBeOnTheScreen();
@@ -203,7 +201,7 @@ test('online, an outdated copy is not shown while its replacement downloads', as
   const { files } = await openWithOutdatedCopy();
   const releaseDownloads = files.holdDownloads();
 
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText('Downloading · 50%');
   expect(screen.queryByText(/First wording/)).toBeNull();
 
@@ -215,7 +213,7 @@ test('when the replacement fails, the outdated copy opens with a note', async ()
   const { files } = await openWithOutdatedCopy();
   files.failNextDownload();
 
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
 
   expect(await screen.findByText(/First wording/)).toBeOnTheScreen();
   expect(screen.getByText(/did not finish downloading/)).toBeOnTheScreen();
@@ -223,7 +221,7 @@ test('when the replacement fails, the outdated copy opens with a note', async ()
 
 test('a document that is removed while open is replaced by a message', async () => {
   const { removeConsent } = await openDocuments();
-  await pressByRole('button', CONSENT_ROW);
+  await pressButton(CONSENT_ROW);
   await screen.findByText(/First wording/);
 
   removeConsent();

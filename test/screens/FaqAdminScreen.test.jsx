@@ -1,10 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+  chooseMenuAction,
+  pressButton,
+  pressControl,
+} from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const openFaqAdmin = async () => {
   const { api, coordinator, study } = createEnrolledParticipant();
@@ -16,8 +18,8 @@ const openFaqAdmin = async () => {
     studyId: api.addStudy({ name: 'Sleep study' }).id,
   });
   await renderApp({ api, user: coordinator });
-  await pressByRole('button', new RegExp(study.name));
-  await pressByRole('tab', 'FAQs');
+  await pressButton(new RegExp(study.name));
+  await pressControl('tab', 'FAQs');
   await screen.findByText('First?');
 
   const listQuestions = () =>
@@ -28,22 +30,17 @@ const openFaqAdmin = async () => {
   return { api, listQuestions };
 };
 
-const chooseMenuAction = async name => {
-  await pressByRole('button', 'More options');
-  await pressByRole('button', name);
-};
-
 test('creates one FAQ when a save is retried after a lost response', async () => {
   const { api, listQuestions } = await openFaqAdmin();
-  await pressByRole('button', 'Add question');
+  await pressButton('Add question');
   await userEvent.paste(screen.getByLabelText('Question'), 'Fourth?');
   await userEvent.paste(screen.getByLabelText('Answer'), 'Yes.');
 
   api.failNext('POST /faqs', { isResponseLost: true });
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
   await screen.findByText(/We could not reach Trialside/);
   await screen.findByRole('button', { name: 'Save', disabled: false });
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
 
   await screen.findByText('Question saved');
   expect(listQuestions()).toEqual(['First?', 'Second?', 'Third?', 'Fourth?']);
@@ -51,10 +48,10 @@ test('creates one FAQ when a save is retried after a lost response', async () =>
 
 test('shows an edited question in the list', async () => {
   await openFaqAdmin();
-  await pressByRole('button', 'First?');
+  await pressButton('First?');
 
   await userEvent.paste(screen.getByLabelText('Question'), 'Edited?');
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByRole('button', { name: 'Edited?' }),
@@ -63,10 +60,10 @@ test('shows an edited question in the list', async () => {
 
 test('deletes a question after confirmation', async () => {
   const { listQuestions } = await openFaqAdmin();
-  await pressByRole('button', 'First?');
+  await pressButton('First?');
 
-  await pressByRole('button', 'Delete question');
-  await pressByRole('button', 'Delete');
+  await pressButton('Delete question');
+  await pressButton('Delete');
 
   await screen.findByText('Question deleted');
   expect(listQuestions()).toEqual(['Second?', 'Third?']);
@@ -79,7 +76,7 @@ test.each([
   const { listQuestions } = await openFaqAdmin();
   await chooseMenuAction('Reorder');
 
-  await pressByRole('button', name);
+  await pressButton(name);
 
   await waitFor(() => expect(listQuestions()).toEqual(expected));
 });
@@ -88,7 +85,7 @@ test('copies the questions of another study', async () => {
   await openFaqAdmin();
   await chooseMenuAction('Copy from another study');
 
-  await pressByRole('button', 'Sleep study');
+  await pressButton('Sleep study');
 
   expect(await screen.findByText('Other?')).toBeOnTheScreen();
 });

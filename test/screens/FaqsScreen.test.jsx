@@ -1,30 +1,30 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+import { pressButton, pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const launchWithFaqs = async () => {
-  const fixture = createEnrolledParticipant({ emergencyPhone: '+12125550199' });
-  fixture.api.addFaq({ question: 'Where can I eat?', answer: 'In the café.' });
-  fixture.api.addFaq({ question: 'Is parking free?', answer: 'Yes.' });
-  const app = await renderApp(fixture);
+  const scenario = createEnrolledParticipant({
+    emergencyPhone: '+12125550199',
+  });
+  scenario.api.addFaq({ question: 'Where can I eat?', answer: 'In the café.' });
+  scenario.api.addFaq({ question: 'Is parking free?', answer: 'Yes.' });
+  const app = await renderApp(scenario);
   await screen.findByText('No visits scheduled yet');
   return app;
 };
 
 const searchFaqs = async text => {
-  await pressByRole('tab', 'FAQs');
+  await pressControl('tab', 'FAQs');
   await userEvent.paste(await screen.findByLabelText('Search questions'), text);
 };
 
 test('expands a question to show its answer', async () => {
   await launchWithFaqs();
-  await pressByRole('tab', 'FAQs');
+  await pressControl('tab', 'FAQs');
 
-  await pressByRole('button', 'Where can I eat?');
+  await pressButton('Where can I eat?');
 
   expect(screen.getByText('In the café.')).toBeOnTheScreen();
 });
@@ -50,17 +50,17 @@ test('shows FAQs offline although the tab was never opened', async () => {
   const { relaunch } = await launchWithFaqs();
 
   await relaunch({ isConnected: false });
-  await pressByRole('tab', 'FAQs');
+  await pressControl('tab', 'FAQs');
 
   expect(await screen.findByText('Is parking free?')).toBeOnTheScreen();
 });
 
 test('reaches the out-of-hours number from FAQs', async () => {
   const { platform } = await launchWithFaqs();
-  await pressByRole('tab', 'FAQs');
+  await pressControl('tab', 'FAQs');
 
-  await pressByRole('button', /Still have a question/);
-  await pressByRole('button', /^Out-of-hours number/);
+  await pressButton(/Still have a question/);
+  await pressButton(/^Out-of-hours number/);
 
   expect(platform.links.getOpenedLinks()).toEqual([
     { type: 'url', url: 'tel:+12125550199' },
@@ -71,7 +71,7 @@ test('shows the trial card offline', async () => {
   const { relaunch } = await launchWithFaqs();
 
   await relaunch({ isConnected: false });
-  await pressByRole('button', 'Trial card');
+  await pressButton('Trial card');
 
   expect(await screen.findByText('I am in a clinical trial')).toBeOnTheScreen();
   expect(screen.getByText('P-001')).toBeOnTheScreen();

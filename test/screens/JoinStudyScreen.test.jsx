@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi';
-import { submitForm } from '../support/forms';
+import { submitForm } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 const enterCode = code => submitForm({ 'Enrolment code': code }, 'Join study');

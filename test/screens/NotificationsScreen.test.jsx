@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+import { pressButton, pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const openNotifications = async () => {
-  const fixture = createEnrolledParticipant({ timezone: 'Europe/Brussels' });
-  const visit = fixture.api.addVisit({
+  const scenario = createEnrolledParticipant({ timezone: 'Europe/Brussels' });
+  const visit = scenario.api.addVisit({
     title: 'Blood tests',
     startsAt: '2027-06-15T07:00:00Z',
     instructions: [{ text: 'Fast', remindOffsetMin: 480 }],
   });
-  await renderApp({ ...fixture, device: { timeZone: 'Europe/Brussels' } });
-  await pressByRole('tab', 'Notifications');
-  return { ...fixture, visit };
+  await renderApp({ ...scenario, device: { timeZone: 'Europe/Brussels' } });
+  await pressControl('tab', 'Notifications');
+  return { ...scenario, visit };
 };
 
 test('says that there are no notifications', async () => {
@@ -76,7 +74,7 @@ test('clears the badge with "Mark all read"', async () => {
   updateVisit(visit, { title: 'Blood and urine tests' });
   await screen.findByRole('tab', { name: 'Notifications, 1 unread' });
 
-  await pressByRole('button', 'Mark all read');
+  await pressButton('Mark all read');
 
   expect(await screen.findByRole('tab', { name: 'Unread' })).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: /1 unread/ })).toBeNull();

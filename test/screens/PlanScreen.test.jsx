@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const TOMORROW_AT_NINE = '2027-03-09T14:00:00Z';
 
@@ -143,7 +141,7 @@ test("offers the study's number after withdrawal", async () => {
     .actAs(coordinator)
     .post(`/enrolments/${enrolment.id}/withdraw`, { reason: 'Moved' });
   await screen.findByText('Your study participation has ended');
-  await pressByRole('button', /^Call the/);
+  await pressButton(/^Call the/);
 
   expect(platform.links.getOpenedLinks()).toEqual([
     { type: 'url', url: `tel:${study.contactPhone}` },

@@ -1,28 +1,22 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/i18n';
 import { getSessionStore } from '../../src/services/session';
 import { setNow } from '../support/clock';
-import { createStudy, getTriggerTimes } from '../support/headlessPhone';
+import { pressButton, pressControl, toggleSwitch } from '../support/controls';
+import { getTriggerTimes } from '../support/headlessPhone';
 import { renderApp } from '../support/renderApp';
+import { createStudyWithActions } from '../support/scenarios';
 
 const DUE_AT = '2027-03-09T06:00:00.000Z';
 const AFTER_DUE_AT = '2027-03-09T06:00:05Z';
-
-const user = userEvent.setup();
-
-const press = async name =>
-  user.press(await screen.findByRole('button', { name }));
-
-const toggle = async name =>
-  user.press(await screen.findByRole('switch', { name }));
 
 const launchApp = async ({
   pushEnabled = true,
   permissions,
   ...options
 } = {}) => {
-  const study = createStudy({ pushEnabled });
+  const study = createStudyWithActions({ pushEnabled });
   const visit = study.api.addVisit({
     title: 'Blood tests',
     startsAt: '2027-03-09T14:00:00Z',
@@ -61,7 +55,7 @@ describe('the opt-in card', () => {
   test('turns reminders on without details', async () => {
     const { platform, participant } = await launchApp({ pushEnabled: false });
 
-    await press('Turn on');
+    await pressButton('Turn on');
 
     expect((await waitForTrigger(platform)).body).not.toContain('Fast');
     expect(participant.pushEnabled).toBe(true);
@@ -71,8 +65,8 @@ describe('the opt-in card', () => {
   test('offers to show details', async () => {
     const { platform } = await launchApp({ pushEnabled: false });
 
-    await user.press(screen.getByRole('checkbox', { name: 'Show details' }));
-    await press('Turn on');
+    await pressControl('checkbox', 'Show details');
+    await pressButton('Turn on');
 
     expect((await waitForTrigger(platform)).body).toContain('Fast');
   });
@@ -80,7 +74,7 @@ describe('the opt-in card', () => {
   test('stays dismissed after a relaunch', async () => {
     const { relaunch } = await launchApp({ pushEnabled: false });
 
-    await press('Not now');
+    await pressButton('Not now');
     await relaunch();
 
     await screen.findByText('Blood tests');
@@ -91,7 +85,7 @@ describe('the opt-in card', () => {
     const { api } = await launchApp({ pushEnabled: false });
     api.failNext('PATCH /me', { status: 500 });
 
-    await press('Turn on');
+    await pressButton('Turn on');
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Turn on' })).toBeEnabled();
@@ -104,7 +98,7 @@ describe('a missing permission', () => {
       pushEnabled: false,
       permissions: { isGrantedOnRequest: false },
     });
-    await press('Turn on');
+    await pressButton('Turn on');
     await screen.findByText('Notifications are blocked');
     return app;
   };
@@ -112,7 +106,7 @@ describe('a missing permission', () => {
   test('a refusal offers the system settings', async () => {
     const { platform } = await refusePermission();
 
-    await press('Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(platform.links.getOpenedLinks()).toEqual([{ type: 'settings' }]);
   });
@@ -131,7 +125,7 @@ describe('a missing permission', () => {
     const { platform } = await launchApp({ permissions: { isGranted: false } });
     expect(platform.notifications.getState().requestCount).toBe(0);
 
-    await press('Allow notifications');
+    await pressButton('Allow notifications');
 
     expect(await waitForTrigger(platform)).toMatchObject({ isArmed: true });
   });
@@ -141,7 +135,7 @@ describe('a missing permission', () => {
       permissions: { canScheduleExact: false },
     });
 
-    await press('Allow on-time reminders');
+    await pressButton('Allow on-time reminders');
 
     expect(screen.getByText('Reminders may be late')).toBeOnTheScreen();
     expect(await waitForTrigger(platform)).toMatchObject({ isExact: false });
@@ -156,8 +150,8 @@ describe('Settings', () => {
     const { platform, participant } = await launchApp();
     await waitForTrigger(platform);
 
-    await press('Settings');
-    await toggle('Push notifications');
+    await pressButton('Settings');
+    await toggleSwitch('Push notifications');
 
     await waitForTriggers(platform, []);
     expect(participant.pushEnabled).toBe(false);
@@ -166,8 +160,8 @@ describe('Settings', () => {
   test('"Show details" updates the text of pending reminders', async () => {
     const { platform } = await launchApp();
 
-    await press('Settings');
-    await toggle('Show details');
+    await pressButton('Settings');
+    await toggleSwitch('Show details');
 
     await waitFor(async () =>
       expect((await waitForTrigger(platform)).title).toBe('Blood tests'),
@@ -176,7 +170,7 @@ describe('Settings', () => {
 
   test('the push toggle is disabled offline', async () => {
     const { platform } = await launchApp();
-    await press('Settings');
+    await pressButton('Settings');
 
     await act(async () => platform.network.setConnected(false));
 
@@ -281,7 +275,7 @@ describe('a reminder that falls due', () => {
   test('appears in the open app with push off, and opens its visit', async () => {
     await launchAndReachDueTime();
 
-    await press('Open visit');
+    await pressButton('Open visit');
 
     expect(await screen.findByText('How to prepare')).toBeOnTheScreen();
     expect(screen.queryByText(BANNER_TITLE)).toBeNull();
@@ -290,7 +284,7 @@ describe('a reminder that falls due', () => {
   test('does not return once dismissed', async () => {
     const { reopen } = await launchAndReachDueTime();
 
-    await press('Got it');
+    await pressButton('Got it');
     await reopen();
 
     expect(screen.queryByText(BANNER_TITLE)).toBeNull();

@@ -1,25 +1,23 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+import { pressButton, pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const LATER_START = '2027-03-10T14:00:00Z';
 
 const openVisit = async visitFields => {
-  const fixture = createEnrolledParticipant();
-  const visit = fixture.api.addVisit({
+  const scenario = createEnrolledParticipant();
+  const visit = scenario.api.addVisit({
     title: 'Blood tests',
     startsAt: '2027-03-09T14:00:00Z',
     instructions: [{ text: 'Fast', remindOffsetMin: 480 }],
     ...visitFields,
   });
-  const app = await renderApp(fixture);
-  await pressByRole('button', /Blood tests/);
+  const app = await renderApp(scenario);
+  await pressButton(/Blood tests/);
   await screen.findByText('Tuesday 9 March 2027');
-  return { ...fixture, ...app, visit };
+  return { ...scenario, ...app, visit };
 };
 
 test('shows the reminder time of an instruction', async () => {
@@ -45,17 +43,17 @@ test('tells the team that the visit was seen', async () => {
 
 test('keeps a checked instruction after a relaunch', async () => {
   const { relaunch } = await openVisit();
-  await pressByRole('checkbox', /Fast/);
+  await pressControl('checkbox', /Fast/);
 
   await relaunch();
-  await pressByRole('button', /Blood tests/);
+  await pressButton(/Blood tests/);
 
   expect(await screen.findByRole('checkbox', { name: /Fast/ })).toBeChecked();
 });
 
 test('clears a checked instruction when the visit moves', async () => {
   const { visit, updateVisit } = await openVisit();
-  await pressByRole('checkbox', /Fast/);
+  await pressControl('checkbox', /Fast/);
   await screen.findByRole('checkbox', { checked: true });
 
   updateVisit(visit, { startsAt: LATER_START });
@@ -67,7 +65,7 @@ test('clears a checked instruction when the visit moves', async () => {
 
 test('asks for a reply again after a confirmed visit moves', async () => {
   const { visit, updateVisit } = await openVisit();
-  await pressByRole('button', "I'll be there");
+  await pressButton("I'll be there");
   await screen.findByText('You said you will be there');
 
   updateVisit(visit, { startsAt: LATER_START });
@@ -78,12 +76,12 @@ test('asks for a reply again after a confirmed visit moves', async () => {
 test('sends a request to move with the times that suit', async () => {
   const { visit } = await openVisit();
 
-  await pressByRole('button', 'Ask to move');
+  await pressButton('Ask to move');
   await userEvent.paste(
     screen.getByLabelText('Which days and times suit you?'),
     'Friday morning',
   );
-  await pressByRole('button', 'Send request');
+  await pressButton('Send request');
 
   expect(
     await screen.findByText('You asked to move this visit'),
@@ -96,8 +94,8 @@ test('closes the request dialog when a notification opens another visit', async 
   api.addVisit({ title: 'Blood tests' });
   const otherVisit = api.addVisit({ startsAt: LATER_START });
   const { platform } = await renderApp({ api, user });
-  await pressByRole('button', /Blood tests/);
-  await pressByRole('button', 'Ask to move');
+  await pressButton(/Blood tests/);
+  await pressButton('Ask to move');
 
   act(() =>
     platform.notifications.press({

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createEnrolledParticipant } from '../support/enrolledParticipant';
-import { pressButton, submitForm } from '../support/forms';
+import { pressButton, submitForm } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const openStudy = async ({ api, coordinator, study }) => {
   const app = await renderApp({ api, user: coordinator });
@@ -14,9 +14,9 @@ const waitForEmptyList = () =>
   waitFor(() => expect(screen.queryByText('Needs your attention')).toBeNull());
 
 test('records a missed visit from the list', async () => {
-  const fixture = createEnrolledParticipant();
-  const visit = fixture.api.addVisit({ startsAt: '2027-03-05T14:00:00Z' });
-  await openStudy(fixture);
+  const scenario = createEnrolledParticipant();
+  const visit = scenario.api.addVisit({ startsAt: '2027-03-05T14:00:00Z' });
+  await openStudy(scenario);
 
   await pressButton(/^Outcome missing/);
   await pressButton('They missed it');
@@ -26,10 +26,10 @@ test('records a missed visit from the list', async () => {
 });
 
 test('calls a participant who has not seen a change', async () => {
-  const fixture = createEnrolledParticipant();
-  fixture.enrolment.phone = '+12125550177';
-  fixture.api.addVisit();
-  const { platform } = await openStudy(fixture);
+  const scenario = createEnrolledParticipant();
+  scenario.enrolment.phone = '+12125550177';
+  scenario.api.addVisit();
+  const { platform } = await openStudy(scenario);
 
   await pressButton('Call Maria Lopez');
 
@@ -39,9 +39,9 @@ test('calls a participant who has not seen a change', async () => {
 });
 
 test('resolves an unseen change once the participant was told', async () => {
-  const fixture = createEnrolledParticipant();
-  fixture.api.addVisit();
-  await openStudy(fixture);
+  const scenario = createEnrolledParticipant();
+  scenario.api.addVisit();
+  await openStudy(scenario);
 
   await pressButton(/^Change not seen yet/);
   await pressButton('I have told them');
@@ -50,17 +50,15 @@ test('resolves an unseen change once the participant was told', async () => {
 });
 
 test('declines a request that arrives while the screen is open', async () => {
-  const fixture = createEnrolledParticipant();
-  const { api, user } = fixture;
+  const scenario = createEnrolledParticipant();
+  const { api, user } = scenario;
   const visit = api.addVisit({ startsAt: '2027-04-06T13:00:00Z' });
-  await openStudy(fixture);
+  await openStudy(scenario);
 
-  api
-    .actAs(user)
-    .post(`/visits/${visit.id}/reschedule-request`, {
-      version: visit.version,
-      note: 'Fridays',
-    });
+  api.actAs(user).post(`/visits/${visit.id}/reschedule-request`, {
+    version: visit.version,
+    note: 'Fridays',
+  });
   await pressButton(/^Maria Lopez asked to move/);
   await pressButton('Keep the current time');
   await submitForm(
@@ -73,12 +71,12 @@ test('declines a request that arrives while the screen is open', async () => {
 });
 
 test('replaces a code that is about to expire', async () => {
-  const fixture = createEnrolledParticipant();
-  const enrolment = fixture.api.addEnrolment({
+  const scenario = createEnrolledParticipant();
+  const enrolment = scenario.api.addEnrolment({
     code: 'ABCD2345',
     codeExpiresAt: '2027-03-09T14:00:00Z',
   });
-  await openStudy(fixture);
+  await openStudy(scenario);
 
   await pressButton(/^Code about to expire/);
   await pressButton('Replace it with a new code');

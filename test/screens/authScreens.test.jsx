@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi';
-import { pressButton, submitForm } from '../support/forms';
+import { pressButton, submitForm } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 const NEW_PASSWORD = 'a brand new phrase';

@@ -12,9 +12,8 @@ import {
   Text,
   TextField,
 } from '../../src/components/common';
+import { pressButton, selectOption, submitForm } from '../support/controls';
 import '../../src/i18n';
-import { pressButton, submitForm } from '../support/forms';
-import { selectOption } from '../support/selectOption';
 
 const renderComponent = element => render(element, { wrapper: DesignProvider });
 

@@ -2,31 +2,34 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   chooseMenuAction,
+  fillField,
+  pressButton,
+  selectOption,
+  submitForm,
+} from '../support/controls';
+import {
   enterDate,
-  enterText,
   enterTime,
   listRequests,
   renderStudy,
-  seedStudy,
 } from '../support/coordinatorScreens';
-import { pressButton, submitForm } from '../support/forms';
-import { selectOption } from '../support/selectOption';
+import { createStudyWithTeam } from '../support/scenarios';
 
 const SAVE_LABEL = 'Save and notify Maria';
 const CONFLICT_NOTICE = 'This visit was changed while you had it open';
 const WINDOW = { windowStart: '2027-03-08', windowEnd: '2027-03-12' };
 
-let seed;
+let scenario;
 let visit;
 
 const renderVisit = async fields => {
-  seed = seedStudy();
-  visit = seed.api.addVisit({
+  scenario = createStudyWithTeam();
+  visit = scenario.api.addVisit({
     startsAt: '2027-03-09T14:00:00Z',
     instructions: [{ text: 'Fast', remindOffsetMin: 480 }],
     ...fields,
   });
-  await renderStudy(seed);
+  await renderStudy(scenario);
   await pressButton(/^\d\d:\d\d, Maria Lopez/);
   await screen.findByLabelText('Title');
 };
@@ -37,8 +40,8 @@ const saveVisit = async (label = SAVE_LABEL) => {
 };
 
 const editAsColleague = changes =>
-  seed.api
-    .actAs(seed.colleague)
+  scenario.api
+    .actAs(scenario.colleague)
     .patch(`/visits/${visit.id}`, { version: visit.version, ...changes });
 
 describe('editing', () => {
@@ -48,7 +51,7 @@ describe('editing', () => {
 
     await saveVisit();
 
-    expect(listRequests(seed.api, 'PATCH').at(-1).body).toEqual({
+    expect(listRequests(scenario.api, 'PATCH').at(-1).body).toEqual({
       version: 1,
       startsAt: '2027-03-09T15:00:00.000Z',
     });
@@ -91,8 +94,8 @@ describe('editing', () => {
   test('shows that the participant has opened the visit, without a refresh', async () => {
     await renderVisit();
 
-    seed.api
-      .actAs(seed.participant)
+    scenario.api
+      .actAs(scenario.participant)
       .post(`/visits/${visit.id}/seen`, { version: 1 });
 
     expect(
@@ -107,7 +110,7 @@ describe('editing', () => {
     await submitForm({ Reason: 'Meant for P-002' }, 'Remove visit');
 
     expect(await screen.findByText('No visits coming up')).toBeOnTheScreen();
-    expect(seed.api.store.auditEvents).toMatchObject([
+    expect(scenario.api.store.auditEvents).toMatchObject([
       { action: 'void', reason: 'Meant for P-002' },
     ]);
   });
@@ -188,11 +191,11 @@ describe('protocol window', () => {
   test('a move outside it records the reason', async () => {
     await renderVisit(WINDOW);
     await enterDate('2027-03-13');
-    await enterText('Reason for this date', 'Travelling');
+    await fillField('Reason for this date', 'Travelling');
 
     await saveVisit();
 
-    expect(seed.api.store.auditEvents).toMatchObject([
+    expect(scenario.api.store.auditEvents).toMatchObject([
       { reason: 'Travelling' },
     ]);
   });
@@ -214,7 +217,7 @@ describe('protocol window', () => {
 describe("a colleague's change", () => {
   const renderConflict = async () => {
     await renderVisit();
-    await enterText('Location', 'Room 9');
+    await fillField('Location', 'Room 9');
     editAsColleague({ startsAt: '2027-03-09T16:00:00Z' });
     await screen.findByText(CONFLICT_NOTICE);
   };
@@ -270,8 +273,8 @@ describe("a colleague's change", () => {
 
 test('a retry after a lost response succeeds and notifies once', async () => {
   await renderVisit();
-  await enterText('Location', 'Room 9');
-  seed.api.failNext('PATCH /visits/:id', { isResponseLost: true });
+  await fillField('Location', 'Room 9');
+  scenario.api.failNext('PATCH /visits/:id', { isResponseLost: true });
   await pressButton(SAVE_LABEL);
   await screen.findByText(/^We could not reach/);
   await waitFor(() =>
@@ -280,5 +283,5 @@ test('a retry after a lost response succeeds and notifies once', async () => {
 
   await saveVisit();
 
-  expect(seed.api.store.notifications).toHaveLength(1);
+  expect(scenario.api.store.notifications).toHaveLength(1);
 });

@@ -6,13 +6,13 @@ import {
 } from '@testing-library/react-native';
 
 import {
-  enterText,
-  fillNewVisit,
-  pressRole,
-  renderStudy,
-  seedStudy,
-} from '../support/coordinatorScreens';
-import { pressButton, submitForm } from '../support/forms';
+  fillField,
+  pressButton,
+  pressControl,
+  submitForm,
+} from '../support/controls';
+import { fillNewVisit, renderStudy } from '../support/coordinatorScreens';
+import { createStudyWithTeam } from '../support/scenarios';
 
 const SAVE_LABEL = 'Save and notify Maria';
 
@@ -22,11 +22,11 @@ const renderNewVisit = async ({
   device,
   visitFields,
 } = {}) => {
-  const seed = seedStudy(studyFields);
+  const scenario = createStudyWithTeam(studyFields);
   if (visitFields) {
-    seed.api.addVisit(visitFields);
+    scenario.api.addVisit(visitFields);
   }
-  const app = await renderStudy(seed, { device });
+  const app = await renderStudy(scenario, { device });
   await fillNewVisit(start);
   return app;
 };
@@ -50,7 +50,7 @@ describe('booking', () => {
   });
 
   test('marks each missing field', async () => {
-    await renderStudy(seedStudy());
+    await renderStudy(createStudyWithTeam());
     await pressButton('New visit');
 
     await pressButton('Save');
@@ -82,7 +82,7 @@ describe('booking', () => {
     await waitFor(() =>
       expect(screen.getByRole('button', { name: SAVE_LABEL })).toBeEnabled(),
     );
-    await enterText('Title', 'Blood and urine tests');
+    await fillField('Title', 'Blood and urine tests');
 
     await saveVisit();
 
@@ -153,7 +153,7 @@ describe('start time', () => {
     const { api } = await renderNewVisit({
       start: { date: '2027-11-07', time: '01:30' },
     });
-    await pressRole('radio', choice);
+    await pressControl('radio', choice);
 
     await saveVisit();
 
@@ -181,14 +181,14 @@ describe('Instruction Editor', () => {
   const renderInstructionEditor = async () => {
     const app = await renderNewVisit({ device: { timeZone: 'Asia/Tokyo' } });
     await pressButton('Add');
-    await enterText('What should they do?', ' Fast ');
+    await fillField('What should they do?', ' Fast ');
     return app;
   };
 
   test("previews a preset's clock time in the study's zone", async () => {
     await renderInstructionEditor();
 
-    await pressRole('radio', '8 hours');
+    await pressControl('radio', '8 hours');
 
     expect(
       screen.getByText('Tue 9 March at 01:00, New York time'),
@@ -209,7 +209,7 @@ describe('Instruction Editor', () => {
   test('warns of a reminder time that has passed', async () => {
     await renderInstructionEditor();
 
-    await pressRole('radio', '2 days');
+    await pressControl('radio', '2 days');
 
     expect(screen.getByText(/no reminder will go out/)).toBeOnTheScreen();
   });

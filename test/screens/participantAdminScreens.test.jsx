@@ -2,22 +2,23 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   chooseMenuAction,
-  enterText,
-  pressRole,
-  renderStudy,
-  seedStudy,
-} from '../support/coordinatorScreens';
-import { pressButton, submitForm } from '../support/forms';
+  fillField,
+  pressButton,
+  pressControl,
+  submitForm,
+} from '../support/controls';
+import { renderStudy } from '../support/coordinatorScreens';
+import { createStudyWithTeam } from '../support/scenarios';
 
-let seed;
+let scenario;
 
 beforeEach(() => {
-  seed = seedStudy();
+  scenario = createStudyWithTeam();
 });
 
 const renderParticipants = async () => {
-  const app = await renderStudy(seed);
-  await pressRole('tab', 'Participants');
+  const app = await renderStudy(scenario);
+  await pressControl('tab', 'Participants');
   return app;
 };
 
@@ -34,9 +35,9 @@ const renderAddParticipant = async () => {
 
 describe('Participants', () => {
   test('says what comes next for each status', async () => {
-    seed.api.addVisit({ startsAt: '2027-03-22T14:00:00Z' });
-    seed.api.addEnrolment({ codeExpiresAt: '2027-03-20T14:00:00Z' });
-    seed.api.addEnrolment({
+    scenario.api.addVisit({ startsAt: '2027-03-22T14:00:00Z' });
+    scenario.api.addEnrolment({ codeExpiresAt: '2027-03-20T14:00:00Z' });
+    scenario.api.addEnrolment({
       status: 'withdrawn',
       withdrawnAt: '2027-02-02T14:00:00Z',
     });
@@ -51,11 +52,11 @@ describe('Participants', () => {
   });
 
   test('searches by name', async () => {
-    seed.api.addEnrolment();
+    scenario.api.addEnrolment();
     await renderParticipants();
     await screen.findByText('P-002');
 
-    await enterText('Search by name or study number', ' lopez ');
+    await fillField('Search by name or study number', ' lopez ');
 
     await waitFor(() =>
       expect(screen.queryByText('P-002')).not.toBeOnTheScreen(),
@@ -64,11 +65,11 @@ describe('Participants', () => {
   });
 
   test('filters by status', async () => {
-    seed.api.addEnrolment();
+    scenario.api.addEnrolment();
     await renderParticipants();
     await screen.findByText('Maria Lopez');
 
-    await pressRole('radio', 'Invited');
+    await pressControl('radio', 'Invited');
 
     await waitFor(() =>
       expect(screen.queryByText('Maria Lopez')).not.toBeOnTheScreen(),
@@ -80,7 +81,7 @@ describe('Participants', () => {
 describe('Add participant', () => {
   test('texts the code and shows the state of the text', async () => {
     await renderAddParticipant();
-    await pressRole('switch', 'Text the code');
+    await pressControl('switch', 'Text the code');
 
     await submitForm(
       {
@@ -96,7 +97,7 @@ describe('Add participant', () => {
 
   test('needs a phone number to text the code', async () => {
     await renderAddParticipant();
-    await pressRole('switch', 'Text the code');
+    await pressControl('switch', 'Text the code');
 
     await submitForm({ 'Study number': 'P-002' }, 'Create code');
 
@@ -106,7 +107,7 @@ describe('Add participant', () => {
   });
 
   test('says so when the server cannot send texts', async () => {
-    seed.api.setChannels({ sms: false });
+    scenario.api.setChannels({ sms: false });
 
     await renderAddParticipant();
 
@@ -129,7 +130,7 @@ describe("an invited participant's page", () => {
   let invitation;
 
   beforeEach(() => {
-    invitation = seed.api.addEnrolment({ code: 'K7RM4XQ9' });
+    invitation = scenario.api.addEnrolment({ code: 'K7RM4XQ9' });
   });
 
   test('copies the code', async () => {
@@ -175,7 +176,7 @@ describe("an invited participant's page", () => {
 
 describe("an active participant's page", () => {
   test('calls the participant', async () => {
-    seed.enrolment.phone = '+12125550188';
+    scenario.enrolment.phone = '+12125550188';
     const { platform } = await renderParticipant('Maria Lopez');
 
     await pressButton(/^Call, /);
@@ -203,7 +204,7 @@ describe("an active participant's page", () => {
   });
 
   test('withdraws with a reason and shows the future visit as cancelled', async () => {
-    seed.api.addVisit();
+    scenario.api.addVisit();
     await renderParticipant('Maria Lopez');
     await chooseMenuAction('Withdraw from study');
 
@@ -214,7 +215,7 @@ describe("an active participant's page", () => {
         name: /^Week 4 check-up, .*Cancelled$/,
       }),
     ).toBeOnTheScreen();
-    expect(seed.api.store.auditEvents).toMatchObject([
+    expect(scenario.api.store.auditEvents).toMatchObject([
       { action: 'withdraw', reason: 'Moved abroad' },
     ]);
   });

@@ -1,12 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
-import { pressButton, submitForm } from '../support/forms';
+  chooseMenuAction,
+  pickValue,
+  pressButton,
+  pressControl,
+  submitForm,
+} from '../support/controls';
 import { PROTOCOL_TEMPLATES } from '../support/protocol';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const openStudy = async templates => {
   const { api, coordinator, study } = createEnrolledParticipant();
@@ -16,26 +19,19 @@ const openStudy = async templates => {
   return api;
 };
 
-const pickValue = async (buttonName, inputLabel, value) => {
-  await pressButton(buttonName);
-  fireEvent.changeText(screen.getByLabelText(inputLabel), value);
-  await pressButton('Done');
-};
-
 const openProposal = async (baselineDate, templates = PROTOCOL_TEMPLATES) => {
   const api = await openStudy(templates);
-  await pressByRole('tab', 'Participants');
+  await pressControl('tab', 'Participants');
   await pressButton(/Maria Lopez/);
   await pressButton('Book protocol visits');
-  await pickValue(/^Baseline date/, 'YYYY-MM-DD', baselineDate);
+  await pickValue(/^Baseline date/, baselineDate);
   await screen.findByText('Tap a visit to adjust it');
   return api;
 };
 
 const openTemplateEditor = async () => {
   const api = await openStudy([]);
-  await pressButton('More options');
-  await pressButton('Protocol schedule');
+  await chooseMenuAction('Protocol schedule');
   await pressButton('Add protocol visit');
   return api;
 };
@@ -43,7 +39,7 @@ const openTemplateEditor = async () => {
 test('saves a visit before baseline with a negative day offset', async () => {
   const api = await openTemplateEditor();
 
-  await pressByRole('radio', 'Before baseline');
+  await pressControl('radio', 'Before baseline');
   await submitForm(
     { Title: 'Screening', 'Days from baseline': ' 14 ', Location: 'Clinic' },
     'Save',
@@ -85,7 +81,7 @@ test('leaves out a visit that is switched off', async () => {
   await openProposal('2027-03-24');
 
   await pressButton(/^Screening/);
-  await pressByRole('switch', 'Book this visit');
+  await pressControl('switch', 'Book this visit');
   await pressButton('Save');
 
   expect(
@@ -96,7 +92,7 @@ test('leaves out a visit that is switched off', async () => {
 test('asks for a reason for a date outside the window', async () => {
   const api = await openProposal('2027-03-24');
   await pressButton(/^Week 2,/);
-  await pickValue(/^Date, /, 'YYYY-MM-DD', '2027-04-15');
+  await pickValue(/^Date, /, '2027-04-15');
   await pressButton('Save');
   await screen.findByText('Please fill this in.');
 

@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { simulateReinstall } from '../../dev/standIns/storage';
-import {
-  createEnrolledParticipant,
-  pressByRole,
-} from '../support/enrolledParticipant';
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const launchWithVisit = async () => {
-  const fixture = createEnrolledParticipant();
-  const visit = fixture.api.addVisit({ title: 'Heart scan' });
-  const app = await renderApp(fixture);
+  const scenario = createEnrolledParticipant();
+  const visit = scenario.api.addVisit({ title: 'Heart scan' });
+  const app = await renderApp(scenario);
   await screen.findByText('Heart scan');
-  return { ...fixture, ...app, visit };
+  return { ...scenario, ...app, visit };
 };
 
 const findWelcome = () =>
@@ -87,7 +85,7 @@ test('stays signed in when the keychain is unreadable at launch', async () => {
   await screen.findByText('Trialside cannot open its saved data');
 
   platform.secureStorage.setReadFailure(false);
-  await pressByRole('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Heart scan')).toBeOnTheScreen();
 });
@@ -100,8 +98,8 @@ test('downloads the plan again after a reset of an unreadable cache', async () =
       secureStorage.removeItem(`databaseKey:device-${user.id}.db`),
   });
 
-  await pressByRole('button', 'Reset saved study data');
-  await pressByRole('button', 'Reset');
+  await pressButton('Reset saved study data');
+  await pressButton('Reset');
 
   expect(await screen.findByText('Heart scan')).toBeOnTheScreen();
 });

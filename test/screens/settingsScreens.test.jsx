@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/fakeApi';
 import { getDiary, getDiaryDatabaseName } from '../../src/services/diary/diary';
 import { getSessionStore } from '../../src/services/session';
-import { pressButton, submitForm } from '../support/forms';
+import { pressButton, submitForm } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 let api;

@@ -3,13 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/fakeApi';
 import {
   chooseMenuAction,
-  enterText,
-  pressRole,
-  renderStudy,
-  seedStudy,
-} from '../support/coordinatorScreens';
-import { pressButton, submitForm } from '../support/forms';
+  fillField,
+  pressButton,
+  pressControl,
+  submitForm,
+} from '../support/controls';
+import { renderStudy } from '../support/coordinatorScreens';
 import { renderApp } from '../support/renderApp';
+import { createStudyWithTeam } from '../support/scenarios';
 
 const renderNewStudy = async device => {
   const api = createFakeApi();
@@ -20,7 +21,7 @@ const renderNewStudy = async device => {
 
 describe('Coordinator Home', () => {
   test("lists only the coordinator's studies, with their counts", async () => {
-    const { api, coordinator, colleague } = seedStudy();
+    const { api, coordinator, colleague } = createStudyWithTeam();
     api.addVisit({ startsAt: '2027-03-08T20:00:00Z' });
     api.addStudy({ name: 'Other Study', coordinatorIds: [colleague.id] });
 
@@ -32,7 +33,7 @@ describe('Coordinator Home', () => {
   });
 
   test('disables New study while offline', async () => {
-    const { api, coordinator } = seedStudy();
+    const { api, coordinator } = createStudyWithTeam();
     const { platform } = await renderApp({ api, user: coordinator });
     await screen.findByText('Harbor Heart Study');
 
@@ -65,8 +66,8 @@ describe('study form', () => {
     const api = await renderNewStudy();
 
     await pressButton('Time zone, New York, United States');
-    await enterText('Search by city or country', 'munich');
-    await pressRole('radio', 'Berlin, Germany');
+    await fillField('Search by city or country', 'munich');
+    await pressControl('radio', 'Berlin, Germany');
     await submitForm({ 'Study name': 'HEART-2' }, 'Create study');
 
     await screen.findByText('Study created');
@@ -112,18 +113,18 @@ describe('study form', () => {
   });
 
   test("an edit keeps a colleague's change to another field", async () => {
-    const seed = seedStudy();
-    await renderStudy(seed);
+    const scenario = createStudyWithTeam();
+    await renderStudy(scenario);
     await chooseMenuAction('Edit study');
-    await pressRole('switch', 'Visit reminders');
-    seed.api
-      .actAs(seed.colleague)
-      .patch(`/studies/${seed.study.id}`, { sponsorRef: 'HHS-205' });
+    await pressControl('switch', 'Visit reminders');
+    scenario.api
+      .actAs(scenario.colleague)
+      .patch(`/studies/${scenario.study.id}`, { sponsorRef: 'HHS-205' });
 
     await pressButton('Save');
 
     await screen.findByText('Study saved');
-    expect(seed.study).toMatchObject({
+    expect(scenario.study).toMatchObject({
       sponsorRef: 'HHS-205',
       visitRemindersEnabled: true,
     });
@@ -132,10 +133,10 @@ describe('study form', () => {
 
 describe("the study's visits", () => {
   test("groups visits by the study's day, whatever the phone's zone", async () => {
-    const seed = seedStudy();
-    seed.api.addVisit({ startsAt: '2027-03-09T02:00:00Z' });
+    const scenario = createStudyWithTeam();
+    scenario.api.addVisit({ startsAt: '2027-03-09T02:00:00Z' });
 
-    await renderStudy(seed, { device: { timeZone: 'Asia/Tokyo' } });
+    await renderStudy(scenario, { device: { timeZone: 'Asia/Tokyo' } });
 
     expect(
       await screen.findByRole('heading', { name: 'Today' }),
@@ -144,39 +145,41 @@ describe("the study's visits", () => {
   });
 
   test('lists the visits before today under Earlier', async () => {
-    const seed = seedStudy();
-    seed.api.addVisit({
+    const scenario = createStudyWithTeam();
+    scenario.api.addVisit({
       title: 'Screening',
       startsAt: '2027-03-08T04:00:00Z',
       status: 'completed',
     });
-    await renderStudy(seed);
+    await renderStudy(scenario);
     await screen.findByText('No visits coming up');
 
-    await pressRole('tab', 'Earlier');
+    await pressControl('tab', 'Earlier');
 
     expect(await screen.findByText('P-001 · Screening')).toBeOnTheScreen();
   });
 
   test("shows a participant's reply without a refresh", async () => {
-    const seed = seedStudy();
-    const visit = seed.api.addVisit();
-    await renderStudy(seed);
+    const scenario = createStudyWithTeam();
+    const visit = scenario.api.addVisit();
+    await renderStudy(scenario);
 
-    seed.api
-      .actAs(seed.participant)
+    scenario.api
+      .actAs(scenario.participant)
       .post(`/visits/${visit.id}/confirm`, { version: 1 });
 
     expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
   });
 
   test('replaces the study with a message once the coordinator loses access', async () => {
-    const seed = seedStudy();
-    await renderStudy(seed);
+    const scenario = createStudyWithTeam();
+    await renderStudy(scenario);
 
-    seed.api
-      .actAs(seed.colleague)
-      .delete(`/studies/${seed.study.id}/members/${seed.coordinator.id}`);
+    scenario.api
+      .actAs(scenario.colleague)
+      .delete(
+        `/studies/${scenario.study.id}/members/${scenario.coordinator.id}`,
+      );
 
     await waitFor(() =>
       expect(

@@ -1,45 +1,44 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createEnrolledParticipant } from '../support/enrolledParticipant';
-import { pressButton, submitForm } from '../support/forms';
+import { chooseMenuAction, pressButton, submitForm } from '../support/controls';
 import { renderApp } from '../support/renderApp';
+import { createEnrolledParticipant } from '../support/scenarios';
 
 const openStudyPage = async ({ api, coordinator, study }, menuItem) => {
   const app = await renderApp({ api, user: coordinator });
   await pressButton(new RegExp(study.name));
-  await pressButton('More options');
-  await pressButton(menuItem);
+  await chooseMenuAction(menuItem);
   return app;
 };
 
 test('invites a colleague by email', async () => {
-  const fixture = createEnrolledParticipant();
-  await openStudyPage(fixture, 'Team');
+  const scenario = createEnrolledParticipant();
+  await openStudyPage(scenario, 'Team');
 
   await pressButton('Invite a colleague');
   await submitForm({ Email: ' Sam@example.org ' }, 'Send invitation');
 
   expect(await screen.findByText('sam@example.org')).toBeOnTheScreen();
-  expect(fixture.api.sentMail).toMatchObject([{ to: 'sam@example.org' }]);
+  expect(scenario.api.sentMail).toMatchObject([{ to: 'sam@example.org' }]);
 });
 
 test('says so when mail is not set up', async () => {
-  const fixture = createEnrolledParticipant();
-  fixture.api.setChannels({ mail: false });
+  const scenario = createEnrolledParticipant();
+  scenario.api.setChannels({ mail: false });
 
-  await openStudyPage(fixture, 'Team');
+  await openStudyPage(scenario, 'Team');
 
   expect(await screen.findByText(/Email is not set up/)).toBeOnTheScreen();
 });
 
 test('removes a colleague, but never the last coordinator', async () => {
-  const fixture = createEnrolledParticipant();
-  const colleague = fixture.api.addUser({
+  const scenario = createEnrolledParticipant();
+  const colleague = scenario.api.addUser({
     role: 'coordinator',
     displayName: 'Sam Reed',
   });
-  fixture.study.coordinatorIds.push(colleague.id);
-  await openStudyPage(fixture, 'Team');
+  scenario.study.coordinatorIds.push(colleague.id);
+  await openStudyPage(scenario, 'Team');
 
   await pressButton('Remove Sam Reed');
   await pressButton('Remove');
@@ -47,18 +46,18 @@ test('removes a colleague, but never the last coordinator', async () => {
   await waitFor(() =>
     expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull(),
   );
-  expect(fixture.study.coordinatorIds).toEqual([fixture.coordinator.id]);
+  expect(scenario.study.coordinatorIds).toEqual([scenario.coordinator.id]);
 });
 
 test('shows who changed a visit, from what to what, and why', async () => {
-  const fixture = createEnrolledParticipant();
-  const visit = fixture.api.addVisit({ startsAt: '2027-04-06T13:00:00Z' });
-  fixture.updateVisit(visit, {
+  const scenario = createEnrolledParticipant();
+  const visit = scenario.api.addVisit({ startsAt: '2027-04-06T13:00:00Z' });
+  scenario.updateVisit(visit, {
     startsAt: '2027-04-07T14:00:00Z',
     reason: 'Scanner repair',
   });
 
-  await openStudyPage(fixture, 'Audit trail');
+  await openStudyPage(scenario, 'Audit trail');
 
   expect(
     await screen.findByText(
@@ -85,9 +84,9 @@ test('shares the audit trail as a CSV file', async () => {
 });
 
 test('shares no error body when the export fails', async () => {
-  const fixture = createEnrolledParticipant();
-  const { platform } = await openStudyPage(fixture, 'Audit trail');
-  fixture.api.failNext('GET /studies/:id/audit-events/export', {
+  const scenario = createEnrolledParticipant();
+  const { platform } = await openStudyPage(scenario, 'Audit trail');
+  scenario.api.failNext('GET /studies/:id/audit-events/export', {
     status: 503,
     code: 'service_unavailable',
   });

@@ -1,24 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeApi } from '../../dev/fakeApi';
-import { pressButton } from './forms';
+import { fillField, pickValue, pressButton } from './controls';
 import { renderApp } from './renderApp';
 
-/** Seeds a New York study with two coordinators and Maria Lopez as P-001. */
-export const seedStudy = studyFields => {
-  const api = createFakeApi();
-  const coordinator = api.addUser({ role: 'coordinator' });
-  const colleague = api.addUser({
-    role: 'coordinator',
-    displayName: 'Sam Reed',
-  });
-  const participant = api.addUser();
-  const study = api.addStudy(studyFields);
-  const enrolment = api.addEnrolment({ participantId: participant.id });
-  return { api, coordinator, colleague, participant, study, enrolment };
-};
-
-/** Renders the app for a result of seedStudy and opens the study. */
+/** Renders the app for a result of createStudyWithTeam and opens the study. */
 export const renderStudy = async ({ api, coordinator, study }, options) => {
   const app = await renderApp({ api, user: coordinator, ...options });
   await pressButton(new RegExp(`^${study.name}`));
@@ -26,26 +11,9 @@ export const renderStudy = async ({ api, coordinator, study }, options) => {
   return app;
 };
 
-export const enterText = async (label, text) =>
-  userEvent.paste(await screen.findByLabelText(label), text);
+export const enterDate = date => pickValue(/^Date, /, date);
 
-export const pressRole = async (role, name) =>
-  userEvent.press(await screen.findByRole(role, { name }));
-
-export const chooseMenuAction = async name => {
-  await pressButton('More options');
-  await pressButton(name);
-};
-
-const pickValue = async (buttonName, inputLabel, value) => {
-  await pressButton(buttonName);
-  await enterText(inputLabel, value);
-  await pressButton('Done');
-};
-
-export const enterDate = date => pickValue(/^Date, /, 'YYYY-MM-DD', date);
-
-export const enterTime = time => pickValue(/^Start \(/, 'HH:mm', time);
+export const enterTime = time => pickValue(/^Start \(/, time);
 
 /** Opens the Visit Editor from the study's first screen and fills every required field. */
 export const fillNewVisit = async ({
@@ -55,10 +23,10 @@ export const fillNewVisit = async ({
   await pressButton('New visit');
   await pressButton('Participant, Choose');
   await pressButton('Maria Lopez, P-001');
-  await enterText('Title', 'Blood tests');
+  await fillField('Title', 'Blood tests');
   await enterDate(date);
   await enterTime(time);
-  await enterText('Location', 'Room 2');
+  await fillField('Location', 'Room 2');
 };
 
 export const listRequests = (api, method) =>

@@ -1,31 +1,8 @@
-import { createFakeApi } from '../../dev/fakeApi';
 import { createStandInPlatform } from '../../dev/standIns';
 import { createMemoryStorage } from '../../dev/standIns/storage';
 import { registerBackgroundSync } from '../../src/services/backgroundSync';
 import { updateCalendarSettings } from '../../src/services/calendar/calendarSettings';
 import { getSessionStore } from '../../src/services/session';
-
-/** Returns a fake API with a coordinator and an enrolled participant, and the coordinator's actions. */
-export const createStudy = userFields => {
-  const api = createFakeApi();
-  const coordinator = api.actAs(api.addUser({ role: 'coordinator' }));
-  const participant = api.addUser({ pushEnabled: true, ...userFields });
-  const enrolment = api.addEnrolment({ participantId: participant.id });
-  return {
-    api,
-    coordinator,
-    participant,
-    enrolment,
-    editVisit: ({ id }, changes) => {
-      const { version } = coordinator.get(`/visits/${id}`);
-      return coordinator.patch(`/visits/${id}`, { version, ...changes });
-    },
-    voidVisit: ({ id }) =>
-      coordinator.post(`/visits/${id}/void`, { reason: 'Wrong person' }),
-    withdraw: ({ id } = enrolment) =>
-      coordinator.post(`/enrolments/${id}/withdraw`, { reason: 'Moved away' }),
-  };
-};
 
 /** Starts the app as a headless task does: in the background, with no component. */
 export const launchHeadless = async ({

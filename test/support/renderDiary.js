@@ -1,23 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeApi } from '../../dev/fakeApi';
 import { getDiary } from '../../src/services/diary/diary';
+import { pressControl } from './controls';
 import { readAllEntries, seedDiary } from './diary';
-import { pressButton } from './forms';
 import { renderApp } from './renderApp';
-
-export const pressControl = async (role, name) =>
-  userEvent.press(await screen.findByRole(role, { name }));
-
-export const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** Opens the date or time field whose name matches, and confirms `value`. */
-export const pickValue = async (name, value) => {
-  await pressButton(name);
-  await fillField(value.includes(':') ? 'HH:mm' : 'YYYY-MM-DD', value);
-  await pressButton('Done');
-};
+import { createEnrolledParticipant } from './scenarios';
 
 export const openDiaryTab = () => pressControl('tab', 'Diary');
 
@@ -31,10 +18,7 @@ export const launchWithDiary = async ({
   seedApi,
   ...options
 } = {}) => {
-  const api = createFakeApi();
-  const coordinator = api.addUser({ role: 'coordinator' });
-  const user = api.addUser();
-  const enrolment = api.addEnrolment({ participantId: user.id });
+  const { api, coordinator, user, enrolment } = createEnrolledParticipant();
   seedApi?.(api);
 
   const getUserDiary = platform => getDiary({ platform, userId: user.id });

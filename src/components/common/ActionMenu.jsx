@@ -32,20 +32,19 @@ export const ActionSheet = ({ actions, ...dialogProps }) => {
 };
 
 /** A header button that opens an ActionSheet. */
-const ActionMenu = ({ title, label, actions }) => {
+const ActionMenu = ({ title, actions }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const buttonLabel = label ?? t('common.moreOptions');
   return (
     <>
       <HeaderButton
         icon="ellipsis-horizontal"
-        label={buttonLabel}
+        label={t('common.moreOptions')}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         visible={isOpen}
-        title={title ?? buttonLabel}
+        title={title}
         actions={actions}
         onDismiss={() => setIsOpen(false)}
       />

@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 
 const BORDER_RADIUS = 20;
 
-const Fab = ({ label, icon = 'add', ...touchableProps }) => (
+const Fab = ({ label, ...touchableProps }) => (
   <Touchable
     {...touchableProps}
     aria-label={label}
@@ -17,7 +17,7 @@ const Fab = ({ label, icon = 'add', ...touchableProps }) => (
     ]}
   >
     <GradientFill borderRadius={BORDER_RADIUS} />
-    <Icon name={icon} size={30} color="onGradient" />
+    <Icon name="add" size={30} color="onGradient" />
   </Touchable>
 );
 

@@ -32,7 +32,8 @@ export const FormTextField = ({
   );
 };
 
-const FormPickerField = ({
+/** Binds a Component that takes value, onChange and error to a react-hook-form field. */
+export const FormField = ({
   Component,
   control,
   name,
@@ -51,13 +52,13 @@ const FormPickerField = ({
 };
 
 export const FormSelectField = props => (
-  <FormPickerField {...props} Component={SelectField} />
+  <FormField {...props} Component={SelectField} />
 );
 
 export const FormDateField = props => (
-  <FormPickerField {...props} Component={DateField} />
+  <FormField {...props} Component={DateField} />
 );
 
 export const FormTimeField = props => (
-  <FormPickerField {...props} Component={TimeField} />
+  <FormField {...props} Component={TimeField} />
 );

@@ -9,14 +9,14 @@ import IconText from './IconText';
 import Text from './Text';
 import { useHasLargeText } from './useTextScale';
 
-const BackButton = ({ onBack }) => {
+const BackButton = () => {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   return (
     <HeaderButton
       icon="chevron-back"
       label={t('common.back')}
-      onPress={() => (onBack ? onBack() : navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 };
@@ -36,12 +36,11 @@ const LargeHeader = ({
   eyebrowIcon,
   actions,
   hasBackButton = false,
-  onBack,
 }) => {
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
-      {hasBackButton && <BackButton onBack={onBack} />}
+      {hasBackButton && <BackButton />}
       <View style={styles.title}>
         {Boolean(eyebrow) && !hasLargeText && (
           <Eyebrow icon={eyebrowIcon}>{eyebrow}</Eyebrow>
@@ -55,16 +54,14 @@ const LargeHeader = ({
   );
 };
 
-const StackHeader = ({ title, actions, hasBackButton = true, onBack }) => {
+const StackHeader = ({ title, actions, hasBackButton = true }) => {
   const hasLargeText = useHasLargeText();
   if (!title && !actions && !hasBackButton) {
     return null;
   }
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {hasBackButton && <BackButton onBack={onBack} />}
-      </View>
+      <View style={styles.side}>{hasBackButton && <BackButton />}</View>
       <View style={styles.title}>
         {Boolean(title) && (
           <Text

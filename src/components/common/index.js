@@ -19,6 +19,7 @@ export { default as Field } from './Field';
 export { default as FilterPills } from './FilterPills';
 export {
   FormDateField,
+  FormField,
   FormSelectField,
   FormTextField,
   FormTimeField,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEntryEditor } from '../../hooks/diary/useEntryEditor';
-import { Button, HeaderButton, Notice, Screen } from '../common';
+import { HeaderButton, Notice, Screen } from '../common';
+import SubmitButton from '../forms/SubmitButton';
 import DiaryGate from './DiaryGate';
 import EntryFields from './EntryFields';
 import SuggestionChips from './SuggestionChips';
@@ -30,10 +31,11 @@ const EntryEditor = ({ title, entry, draft, suggestions, defaultType }) => {
     />
   );
   const footer = (
-    <>
-      {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button label={t('common.save')} onPress={submitEntry} />
-    </>
+    <SubmitButton
+      label={t('common.save')}
+      errorMessage={errorMessage}
+      onPress={submitEntry}
+    />
   );
 
   return (

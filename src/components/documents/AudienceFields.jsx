@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CardGroup, Field, RadioRow } from '../common';
-import FormField from '../forms/FormField';
+import { CardGroup, Field, FormField, RadioRow } from '../common';
 import ParticipantPicker from '../participants/ParticipantPicker';
 
 const AUDIENCES = ['wholeStudy', 'oneParticipant'];

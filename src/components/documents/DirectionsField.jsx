@@ -28,7 +28,6 @@ const DirectionsField = ({
   value,
   onChange,
   error,
-  disabled,
 }) => {
   const { t } = useTranslation();
   const query = useStudyDocuments(studyId);
@@ -47,7 +46,7 @@ const DirectionsField = ({
       value={value ?? NO_DOCUMENT}
       placeholder={t('documents.directions.linked')}
       onChange={id => onChange(id === NO_DOCUMENT ? null : id)}
-      disabled={disabled || !query.data}
+      disabled={!query.data}
       hint={t(getHintKey(query, documents))}
       error={isUnavailable ? t('errors.fields.document_unavailable') : error}
     />

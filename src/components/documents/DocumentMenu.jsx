@@ -2,39 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveDocument } from '../../hooks/documents/useStudyDocuments';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { ActionMenu, useConfirm, useToast } from '../common';
+import { ActionMenu, useToast } from '../common';
 
 const DocumentMenu = ({ document }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const showToast = useToast();
-  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const removal = useRemoveDocument();
 
-  const confirmAndRemove = async () => {
-    const isConfirmed = await confirm({
-      title: t('documents.admin.removeTitle'),
-      message: t('documents.admin.removeMessage', { title: document.title }),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await removal.mutateAsync(document.id);
-      showToast(t('documents.admin.removed'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    } catch (error) {
-      showError(error);
+  const removeAndClose = async () => {
+    await removal.mutateAsync(document.id);
+    showToast(t('documents.admin.removed'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
     }
   };
+
+  const confirmAndRemove = () =>
+    confirmDeletion(
+      {
+        title: t('documents.admin.removeTitle'),
+        message: t('documents.admin.removeMessage', { title: document.title }),
+        confirmLabel: t('common.remove'),
+      },
+      removeAndClose,
+    );
 
   const actions = [
     {

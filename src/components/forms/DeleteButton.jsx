@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { HeaderButton, useConfirm } from '../common';
+import { HeaderButton } from '../common';
 
 /** A header button that confirms with title and message, then awaits onDelete. */
 const DeleteButton = ({ label, title, message, onDelete }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const confirmDeletion = useConfirmedDeletion();
   const isOffline = useIsOffline();
 
-  const handlePress = async () => {
-    const confirmLabel = t('common.delete');
-    if (await confirm({ title, message, confirmLabel, isDestructive: true })) {
-      await onDelete().catch(showError);
-    }
-  };
+  const handlePress = () =>
+    confirmDeletion(
+      { title, message, confirmLabel: t('common.delete') },
+      onDelete,
+    );
 
   return (
     <HeaderButton

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { MAX_DURATION_MIN } from '../../utils/visitContent';
-import { Button, Dialog, Field, PickerButton } from '../common';
+import { Button, Dialog, Field, FormField, PickerButton } from '../common';
 import DurationInput from './DurationInput';
 
 const PRESETS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
@@ -38,26 +38,20 @@ const DurationDialog = ({ title, initialValue, onConfirm, onDismiss }) => {
         />
       }
     >
-      <Controller
+      <FormField
+        Component={DurationInput}
         control={control}
         name="durationMin"
         rules={{ validate: validateDuration }}
-        render={({ field, fieldState }) => (
-          <DurationInput
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            presetsMin={PRESETS_MIN}
-            units={UNITS}
-          />
-        )}
+        presetsMin={PRESETS_MIN}
+        units={UNITS}
       />
     </Dialog>
   );
 };
 
 /** The length of a visit. `value` is minutes, always from 1 to MAX_DURATION_MIN. */
-const DurationField = ({ value, onChange, disabled }) => {
+const DurationField = ({ value, onChange }) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -74,7 +68,6 @@ const DurationField = ({ value, onChange, disabled }) => {
         label={label}
         text={formatDuration(value)}
         trailingIcon="chevron-down"
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -2,10 +2,11 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { Button, Notice, OfflineBanner } from '../common';
+import { OfflineBanner } from '../common';
+import SubmitButton from './SubmitButton';
 
 /** The save button of a form, under the reason why the form is not saved. */
-const SaveFooter = ({ control, disabled, ...buttonProps }) => {
+const SaveFooter = ({ control, ...buttonProps }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { errors, isSubmitting } = useFormState({ control });
@@ -18,11 +19,11 @@ const SaveFooter = ({ control, disabled, ...buttonProps }) => {
   return (
     <>
       {isOffline && <OfflineBanner detail={t('coordinator.form.offline')} />}
-      {Boolean(message) && <Notice tone="error" message={message} />}
-      <Button
+      <SubmitButton
         {...buttonProps}
+        errorMessage={message}
         loading={isSubmitting}
-        disabled={disabled || isOffline}
+        disabled={isOffline}
       />
     </>
   );

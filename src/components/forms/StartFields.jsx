@@ -30,7 +30,7 @@ const formatShortDate = (date, { formatDate, getDate }) => {
     .join(' ');
 };
 
-const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
+const OccurrenceChoice = ({ start, instants, onChange }) => {
   const { t } = useTranslation();
   const time = useFormatters().formatTime(start.time);
   const label = t('coordinator.start.repeated', { time });
@@ -45,7 +45,6 @@ const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
             isSelected={
               toEpochMs(start.startsAt) === toEpochMs(instants[index])
             }
-            disabled={disabled}
             onPress={() => onChange({ ...start, startsAt: instants[index] })}
           />
         ))}
@@ -60,7 +59,7 @@ const OccurrenceChoice = ({ start, instants, onChange, disabled }) => {
  *
  * @param props.value A start as defined in utils/visitStart.js.
  */
-const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
+const StartFields = ({ value, onChange, timeZone, error }) => {
   const { t } = useTranslation();
   const formatters = useFormatters(timeZone);
   const instants = listStartInstants(value, timeZone);
@@ -75,10 +74,7 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
   };
 
   return (
-    <Field
-      error={isNonexistent ? t('coordinator.start.nonexistent') : error}
-      hint={hint}
-    >
+    <Field error={isNonexistent ? t('coordinator.start.nonexistent') : error}>
       <Stack>
         <Columns>
           <DateField
@@ -86,7 +82,6 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
             value={value.date}
             text={value.date && formatShortDate(value.date, formatters)}
             onChange={changePart('date')}
-            disabled={disabled}
           />
           <TimeField
             label={t('coordinator.start.time', {
@@ -94,7 +89,6 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
             })}
             value={value.time}
             onChange={changePart('time')}
-            disabled={disabled}
           />
         </Columns>
         {instants.length > 1 && (
@@ -102,7 +96,6 @@ const StartFields = ({ value, onChange, timeZone, error, hint, disabled }) => {
             start={value}
             instants={instants}
             onChange={onChange}
-            disabled={disabled}
           />
         )}
       </Stack>

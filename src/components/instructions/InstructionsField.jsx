@@ -26,7 +26,6 @@ const InstructionsField = ({
   onChange,
   startsAt,
   timeZone,
-  disabled,
 }) => {
   const { t } = useTranslation();
   const { formatReminderOffset } = useFormatters();
@@ -48,7 +47,7 @@ const InstructionsField = ({
         title={t('coordinator.visit.fields.instructions')}
         actionLabel={t('common.add')}
         actionIcon="add"
-        actionDisabled={disabled || isFull}
+        actionDisabled={isFull}
         onAction={() => setEditedIndex(instructions.length)}
       />
       {instructions.length === 0 ? (
@@ -67,7 +66,6 @@ const InstructionsField = ({
                   instruction.remindOffsetMin,
                 ),
               }}
-              disabled={disabled}
               onPress={() => setEditedIndex(index)}
             >
               <InstructionTiming

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { isCodeExpired } from '../../utils/enrolments';
+import { describeCodeExpiry } from '../../utils/enrolments';
 import { countDaysBetween } from '../../utils/timeZones';
 import { StatusChip } from '../common';
 import ParticipantCard from './ParticipantCard';
@@ -16,11 +16,7 @@ const describeEnrolment = (enrolment, { t, formatters, now }) => {
   const { formatDayDistance, formatInstantDate, getDate } = formatters;
   const { status, nextVisitAt, codeExpiresAt, withdrawnAt } = enrolment;
   if (status === 'invited') {
-    return isCodeExpired(enrolment, now)
-      ? t('errors.code_expired')
-      : t('coordinator.code.expiresIn', {
-          distance: formatDayDistance(codeExpiresAt, now),
-        });
+    return describeCodeExpiry(codeExpiresAt, now, formatters);
   }
   if (status === 'withdrawn') {
     return t('coordinator.participants.left', {

@@ -61,14 +61,7 @@ const ParticipantDialog = ({ studyId, onSelect, onDismiss }) => {
  * @param {?{displayName: string, participantNumber: string}} props.value
  * @param {Function} props.onChange Called with the chosen enrolment.
  */
-const ParticipantPicker = ({
-  studyId,
-  value,
-  onChange,
-  error,
-  hint,
-  disabled,
-}) => {
+const ParticipantPicker = ({ studyId, value, onChange, error, disabled }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('coordinator.picker.label');
@@ -79,7 +72,7 @@ const ParticipantPicker = ({
   };
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error}>
       <PickerButton
         label={label}
         text={value && `${value.displayName} · ${value.participantNumber}`}

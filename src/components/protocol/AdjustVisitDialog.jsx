@@ -2,8 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { validateStart } from '../../utils/visitStart';
-import { Button, CardGroup, Dialog, SwitchRow } from '../common';
-import FormField from '../forms/FormField';
+import { Button, CardGroup, Dialog, FormField, SwitchRow } from '../common';
 import StartFields from '../forms/StartFields';
 import ProtocolWindow from '../visitEditor/ProtocolWindow';
 

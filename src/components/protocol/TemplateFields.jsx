@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createDayCountRules } from '../../utils/templateForm';
 import { createTextRules } from '../../utils/textRules';
-import { Columns, FilterPills, FormTextField, FormTimeField } from '../common';
+import {
+  Columns,
+  FilterPills,
+  FormField,
+  FormTextField,
+  FormTimeField,
+} from '../common';
 import DirectionsField from '../documents/DirectionsField';
 import DurationField from '../forms/DurationField';
-import FormField from '../forms/FormField';
 import InstructionsField from '../instructions/InstructionsField';
 
 const DIRECTIONS = ['after', 'before'];

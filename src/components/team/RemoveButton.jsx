@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { IconButton, useConfirm, useToast } from '../common';
+import { IconButton, useToast } from '../common';
 
 /** Confirms with message, then awaits onRemove. */
 const RemoveButton = ({ name, message, onRemove }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const showToast = useToast();
-  const showError = useErrorToast();
   const isOffline = useIsOffline();
 
-  const handlePress = async () => {
-    const isConfirmed = await confirm({
-      title: t('team.removeTitle', { name }),
-      message,
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await onRemove().then(
-        () => showToast(t('team.removed', { name })),
-        showError,
-      );
-    }
+  const removeAndReport = async () => {
+    await onRemove();
+    showToast(t('team.removed', { name }));
   };
+
+  const handlePress = () =>
+    confirmDeletion(
+      {
+        title: t('team.removeTitle', { name }),
+        message,
+        confirmLabel: t('common.remove'),
+      },
+      removeAndReport,
+    );
 
   return (
     <IconButton

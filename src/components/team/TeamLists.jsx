@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useDeleteInvitation, useRemoveMember } from '../../hooks/useTeam';
-import { toEpochMs } from '../../utils/timeZones';
+import { describeCodeExpiry } from '../../utils/enrolments';
 import { Avatar, CardGroup, ListRow, SectionHeader } from '../common';
 import RemoveButton from './RemoveButton';
 
@@ -43,7 +43,7 @@ const MemberRow = ({ studyId, member, isRemovable }) => {
 
 const InvitationRow = ({ studyId, invitation: { id, email, expiresAt } }) => {
   const { t } = useTranslation();
-  const { formatDayDistance } = useFormatters();
+  const formatters = useFormatters();
   const now = useNow();
   const deleteInvitation = useDeleteInvitation();
   return (
@@ -51,13 +51,7 @@ const InvitationRow = ({ studyId, invitation: { id, email, expiresAt } }) => {
       icon="mail-outline"
       tone="warning"
       title={email}
-      subtitle={
-        toEpochMs(expiresAt) <= now
-          ? t('errors.code_expired')
-          : t('coordinator.code.expiresIn', {
-              distance: formatDayDistance(expiresAt, now),
-            })
-      }
+      subtitle={describeCodeExpiry(expiresAt, now, formatters)}
       control={
         <RemoveButton
           name={email}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeFieldValue } from '../../utils/fieldText';
 import { listChangedFields } from '../../utils/visitContent';
 import {
   Button,
@@ -11,43 +12,33 @@ import {
   Text,
 } from '../common';
 
-const describeValue = (name, visit, { t, formatters }) => {
+// Unlike the history, this omits the year and has a line for each instruction.
+const describeValue = (name, visit, formatters) => {
   const value = visit[name];
   const describeInstruction = ({ text, remindOffsetMin }) =>
     `${text} (${formatters.formatReminderOffset(remindOffsetMin)})`;
-  switch (name) {
-    case 'startsAt':
-      return formatters.formatDateAndTime(value);
-    case 'durationMin':
-      return formatters.formatDuration(value);
-    case 'status':
-      return t(`visits.status.${value}`);
-    case 'directionsDocId':
-      return t(`coordinator.conflict.${value ? 'document' : 'none'}`);
-    case 'instructions':
-      return (
-        value.map(describeInstruction).join('\n') ||
-        t('coordinator.conflict.none')
-      );
-    default:
-      return value;
+  if (name === 'startsAt') {
+    return formatters.formatDateAndTime(value);
   }
+  return name === 'instructions' && value.length > 0
+    ? value.map(describeInstruction).join('\n')
+    : describeFieldValue(name, value, formatters);
 };
 
 const FieldChange = ({ name, baseVisit, latestVisit, isEdited, timeZone }) => {
   const { t } = useTranslation();
-  const context = { t, formatters: useFormatters(timeZone) };
+  const formatters = useFormatters(timeZone);
   return (
     <CardSection>
       <Text variant="label">{t(`coordinator.visit.fields.${name}`)}</Text>
       <Text variant="bodyStrong">
         {t('coordinator.conflict.now', {
-          value: describeValue(name, latestVisit, context),
+          value: describeValue(name, latestVisit, formatters),
         })}
       </Text>
       <Text variant="secondary">
         {t('coordinator.conflict.was', {
-          value: describeValue(name, baseVisit, context),
+          value: describeValue(name, baseVisit, formatters),
         })}
       </Text>
       {isEdited && (

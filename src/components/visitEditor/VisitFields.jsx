@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../utils/textRules';
 import { validateStart } from '../../utils/visitStart';
-import { Columns, FormTextField } from '../common';
+import { Columns, FormField, FormTextField } from '../common';
 import DirectionsField from '../documents/DirectionsField';
 import DurationField from '../forms/DurationField';
-import FormField from '../forms/FormField';
 import StartFields from '../forms/StartFields';
 import InstructionsField from '../instructions/InstructionsField';
 import ProtocolWindow from './ProtocolWindow';

@@ -39,7 +39,7 @@ const useUpload = (mutationFn, { formState, setError }) => {
       ? setError('root', { message: t('documents.admin.alreadyUploaded') })
       : setFormErrors(setError, error, ['file', 'title']);
 
-  const send = async ({ file, ...fields }) => {
+  const sendUpload = async ({ file, ...fields }) => {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     setProgress(0);
@@ -59,9 +59,14 @@ const useUpload = (mutationFn, { formState, setError }) => {
     }
   };
 
-  const cancel = () => controllerRef.current.abort();
+  const cancelUpload = () => controllerRef.current.abort();
 
-  return { isActive: mutation.isPending, progress, send, cancel };
+  return {
+    isActive: mutation.isPending,
+    progress,
+    send: sendUpload,
+    cancel: cancelUpload,
+  };
 };
 
 /** `send(fields)` uploads the picked `fields.file`, then closes the screen or shows the error in form. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import {
+  FormField,
   FormTextField,
   Screen,
   Text,
   useUnsavedChangesGuard,
 } from '../../components/common';
-import FormField from '../../components/forms/FormField';
 import PhoneField from '../../components/forms/PhoneField';
 import SaveFooter from '../../components/forms/SaveFooter';
 import SendSmsSwitch from '../../components/participants/SendSmsSwitch';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   DateField,
   EmptyState,
   Notice,
   Screen,
   useConfirm,
 } from '../../components/common';
+import SubmitButton from '../../components/forms/SubmitButton';
 import ParticipantCard from '../../components/participants/ParticipantCard';
 import DraftVisitList from '../../components/protocol/DraftVisitList';
 import QueryScreen from '../../components/query/QueryScreen';
@@ -70,10 +70,8 @@ const BookingFooter = ({ schedule }) => {
       {needsTime && (
         <Notice tone="error" message={t('protocol.booking.needsTime')} />
       )}
-      {bookingError && (
-        <Notice tone="error" message={getErrorMessage(bookingError)} />
-      )}
-      <Button
+      <SubmitButton
+        errorMessage={bookingError && getErrorMessage(bookingError)}
         label={t('protocol.booking.book', { count })}
         loading={schedule.isBooking}
         disabled={isOffline || needsTime || count === 0}

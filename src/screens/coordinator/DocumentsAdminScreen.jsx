@@ -94,7 +94,6 @@ const DocumentsAdminScreen = ({ navigation, route }) => {
       fab={
         <Fab
           label={t('documents.admin.upload')}
-          icon="add"
           disabled={isOffline}
           onPress={openUpload}
         />

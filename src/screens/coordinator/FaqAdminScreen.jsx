@@ -121,7 +121,6 @@ const FaqAdminScreen = ({ navigation, route }) => {
         !isReordering && (
           <Fab
             label={t('faqs.admin.add')}
-            icon="add"
             disabled={isOffline}
             onPress={() => openEditor()}
           />

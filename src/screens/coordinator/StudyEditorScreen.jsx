@@ -4,14 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import {
-  Screen,
-  useToast,
-  useUnsavedChangesGuard,
-} from '../../components/common';
+import { Screen } from '../../components/common';
 import SaveFooter from '../../components/forms/SaveFooter';
 import QueryScreen from '../../components/query/QueryScreen';
 import StudyFields from '../../components/studies/StudyFields';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useLocale } from '../../hooks/useLocale';
 import {
   useCreateStudy,
@@ -23,21 +20,21 @@ import { toStudyBody, toStudyValues } from '../../utils/studyForm';
 import { getListedTimeZone } from '../../utils/timeZoneSearch';
 
 /** onSave receives the values and the names of the edited fields, and rejects on failure. */
-const StudyForm = ({ initialStudy, isNew, onSave, onSaved }) => {
+const StudyForm = ({ initialStudy, isNew, onSave, navigateAway }) => {
   const { t } = useTranslation();
-  const showToast = useToast();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: toStudyValues(initialStudy),
   });
   const { isDirty, dirtyFields } = formState;
-  const allowLeave = useUnsavedChangesGuard(isDirty);
+  const closeEditor = useCloseEditor(isDirty);
 
   const saveStudy = handleSubmit(async values => {
     try {
-      const study = await onSave(values, Object.keys(dirtyFields));
-      showToast(t(`coordinator.study.${isNew ? 'created' : 'saved'}`));
-      allowLeave();
-      onSaved(study);
+      await onSave(values, Object.keys(dirtyFields));
+      closeEditor(
+        t(`coordinator.study.${isNew ? 'created' : 'saved'}`),
+        navigateAway,
+      );
     } catch (error) {
       setFormErrors(setError, error, Object.keys(values));
     }
@@ -79,14 +76,13 @@ const NewStudy = () => {
       isNew
       initialStudy={{ timezone }}
       onSave={saveStudy}
-      onSaved={() => navigation.replace('StudyTabs', { studyId: id })}
+      navigateAway={() => navigation.replace('StudyTabs', { studyId: id })}
     />
   );
 };
 
 const ExistingStudy = ({ studyId }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const update = useUpdateStudy();
 
   // Only edited fields are sent, so that a colleague's edit of another one survives.
@@ -95,13 +91,7 @@ const ExistingStudy = ({ studyId }) => {
 
   return (
     <QueryScreen query={useStudy(studyId)} title={t('coordinator.study.edit')}>
-      {study => (
-        <StudyForm
-          initialStudy={study}
-          onSave={saveStudy}
-          onSaved={() => navigation.goBack()}
-        />
-      )}
+      {study => <StudyForm initialStudy={study} onSave={saveStudy} />}
     </QueryScreen>
   );
 };

@@ -19,6 +19,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useStudy } from '../../hooks/useStudies';
 import { useVisits } from '../../hooks/useVisits';
+import { groupByKey } from '../../utils/collections';
 import { getStartOfDay } from '../../utils/timeZones';
 
 const RANGES = ['upcoming', 'earlier'];
@@ -29,17 +30,11 @@ const getRangeFilters = (range, startOfToday) =>
     : { to: startOfToday, order: 'desc' };
 
 /** Returns `{id: date, visits}` for each date of visits, in their order. */
-const groupByDate = (visits, getDate) => {
-  const visitsByDate = new Map();
-  visits.forEach(visit => {
-    const date = getDate(visit.startsAt);
-    visitsByDate.set(date, [...(visitsByDate.get(date) ?? []), visit]);
-  });
-  return Array.from(visitsByDate, ([id, dayVisits]) => ({
-    id,
-    visits: dayVisits,
-  }));
-};
+const groupByDate = (visits, getDate) =>
+  Array.from(
+    groupByKey(visits, visit => getDate(visit.startsAt)),
+    ([id, dayVisits]) => ({ id, visits: dayVisits }),
+  );
 
 const StudyVisits = ({ study }) => {
   const { t } = useTranslation();

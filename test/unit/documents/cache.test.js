@@ -2,7 +2,8 @@ import { getDocumentCache } from '../../../src/services/documents/documentCache'
 import { recordOpening } from '../../../src/services/documents/openings';
 import { DEFAULT_NOW, setNow } from '../../support/clock';
 import { createPdfFile, listSavedFiles } from '../../support/documents';
-import { createStudy, launchHeadless } from '../../support/headlessPhone';
+import { launchHeadless } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const FILE_ROUTE = 'GET /documents/:id/file';
 
@@ -11,7 +12,7 @@ beforeEach(() => setNow(DEFAULT_NOW));
 afterAll(() => jest.useRealTimers());
 
 const createPhone = async () => {
-  const study = createStudy();
+  const study = createStudyWithActions();
   const { api, coordinator, participant } = study;
   const { id } = api.addDocument({ file: createPdfFile('First wording') });
   const phone = await launchHeadless({ api });

@@ -1,10 +1,7 @@
 import { runCalendarSync } from '../../../src/services/sync/calendarSync';
 import { DEFAULT_NOW, setNow } from '../../support/clock';
-import {
-  createStudy,
-  createSyncedPhone,
-  recordWrites,
-} from '../../support/headlessPhone';
+import { createSyncedPhone, recordWrites } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const START_TIMES = [
   '2027-03-09T14:00:00Z',
@@ -37,7 +34,7 @@ const addToCalendar = visit =>
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);
-  study = createStudy();
+  study = createStudyWithActions();
   visits = START_TIMES.map(startsAt =>
     study.api.addVisit({
       startsAt,
@@ -147,7 +144,7 @@ test('leaves an unrelated event that has taken a linked id', async () => {
 });
 
 test('leaves the events of another participant in a shared calendar', async () => {
-  const otherStudy = createStudy();
+  const otherStudy = createStudyWithActions();
   otherStudy.api.addVisit();
   const otherPhone = await createSyncedPhone(otherStudy);
   await otherPhone.sync();

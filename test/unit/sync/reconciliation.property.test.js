@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 
 import { DEFAULT_NOW, setNow } from '../../support/clock';
-import {
-  createStudy,
-  createSyncedPhone,
-  recordWrites,
-} from '../../support/headlessPhone';
+import { createSyncedPhone, recordWrites } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const MINUTE_MS = 60000;
 
@@ -130,7 +127,7 @@ test('after any edits and syncs, triggers and events match the visit list and a 
       fc.array(operation, { maxLength: 30, size: 'max' }),
       async operations => {
         setNow(DEFAULT_NOW);
-        const study = createStudy();
+        const study = createStudyWithActions();
         const phone = await createSyncedPhone(study);
         const now = Date.parse(DEFAULT_NOW);
         const model = { study, phone, now, calendarId: '1' };

@@ -1,10 +1,10 @@
 import { DEFAULT_NOW, setNow } from '../../support/clock';
 import {
-  createStudy,
   createSyncedPhone,
   getTriggerTimes,
   recordWrites,
 } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const FAST = { text: 'Fast', remindOffsetMin: 480 };
 const STARTS_AT = '2027-03-09T14:00:00Z';
@@ -31,7 +31,7 @@ const getDisplayedReminders = () =>
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);
-  study = createStudy();
+  study = createStudyWithActions();
   phone = await createSyncedPhone(study);
 });
 

@@ -1,10 +1,7 @@
 import { syncDevice } from '../../../src/services/deviceSync';
 import { DEFAULT_NOW, setNow } from '../../support/clock';
-import {
-  createStudy,
-  createSyncedPhone,
-  launchHeadless,
-} from '../../support/headlessPhone';
+import { createSyncedPhone, launchHeadless } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const INSTRUCTIONS = [60, 120, 480].map(remindOffsetMin => ({
   text: 'Rest',
@@ -17,7 +14,7 @@ let phone;
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);
-  study = createStudy();
+  study = createStudyWithActions();
   study.api.addVisit({ startsAt: PAST_START });
   study.api.addVisit({ instructions: INSTRUCTIONS });
   phone = await createSyncedPhone(study);

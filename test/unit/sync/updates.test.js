@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createStudy, createSyncedPhone } from '../../support/headlessPhone';
+import { createSyncedPhone } from '../../support/headlessPhone';
+import { createStudyWithActions } from '../../support/scenarios';
 
 const TITLE = 'HIV viral load';
 
@@ -24,7 +25,7 @@ const getDisplayedBodies = () => phone.getDisplayed().map(({ body }) => body);
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);
-  study = createStudy();
+  study = createStudyWithActions();
   phone = await createSyncedPhone(study);
   await phone.sync();
 });
