@@ -6,7 +6,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import App from './src/App';
 import { createNativePlatform } from './src/platform';
-import { registerBackgroundSync } from './src/services/backgroundSync';
+import { registerBackgroundSync } from './src/services/sync/backgroundSync';
 
 const platform = createNativePlatform();
 

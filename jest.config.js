@@ -52,8 +52,8 @@ const contractProject = {
   ...sharedOptions,
   displayName: 'contract',
   testMatch: ['<rootDir>/test/contract/**/*.test.js'],
-  globalSetup: '<rootDir>/test/contract/support/globalSetup.js',
-  globalTeardown: '<rootDir>/test/contract/support/globalTeardown.js',
+  globalSetup: '<rootDir>/test/support/contract/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/contract/globalTeardown.js',
 };
 
 const timeZoneProjects = PROCESS_TIME_ZONES.map(timeZone => ({

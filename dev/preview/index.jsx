@@ -1,8 +1,8 @@
 import { AppRegistry, AppState } from 'react-native';
 
 import App from '../../src/App';
-import { registerBackgroundSync } from '../../src/services/backgroundSync';
-import { getSessionStore } from '../../src/services/session';
+import { getSessionStore } from '../../src/services/account/session';
+import { registerBackgroundSync } from '../../src/services/sync/backgroundSync';
 import { createStandInPlatform } from '../standIns';
 import { setFontScale } from './fontScale';
 import { openPersistentStorage } from './persistentStorage';

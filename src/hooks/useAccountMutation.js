@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAccount } from '../contexts/AccountContext';
-import { invalidateResources } from '../services/queryClient';
+import { invalidateResources } from '../services/queries/queryClient';
 
 /**
  * useMutation for a request of the signed-in account.

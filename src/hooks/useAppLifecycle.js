@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { usePlatform } from '../contexts/PlatformContext';
+import { getSessionStore } from '../services/account/session';
 import { getLocaleStore } from '../services/locale';
-import { getSessionStore } from '../services/session';
 
 /** Restores the session and rereads the phone's zone and locale, on launch and foreground. */
 export const useAppLifecycle = () => {

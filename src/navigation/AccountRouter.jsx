@@ -1,8 +1,8 @@
 import DocumentSync from '../components/documents/DocumentSync';
 import DeviceSync from '../components/reminders/DeviceSync';
-import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useMeQuery } from '../hooks/useMe';
-import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
+import { useMeQuery } from '../hooks/account/useMe';
+import { useProfileLanguageSync } from '../hooks/account/useProfileLanguageSync';
+import { useLiveUpdates } from '../hooks/sync/useLiveUpdates';
 import ProfileLoadingScreen from '../screens/auth/ProfileLoadingScreen';
 import { getAccountPhase } from './accountPhase';
 import RootStack from './RootStack';

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { renderTabBar } from '../components/common';
-import { useOwnFaqs } from '../hooks/useFaqs';
+import { useOwnFaqs } from '../hooks/studies/useFaqs';
 import { useNotifications, useUnreadCount } from '../hooks/useNotifications';
 import DiaryScreen from '../screens/participant/DiaryScreen';
 import DocumentsScreen from '../screens/participant/DocumentsScreen';

@@ -2,8 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 
 import { DesignProvider, ErrorBoundary } from '../components/common';
 import { AccountContext } from '../contexts/AccountContext';
+import { useSession } from '../hooks/account/useSession';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
-import { useSession } from '../hooks/useSession';
 import LaunchScreen from '../screens/auth/LaunchScreen';
 import StorageErrorScreen from '../screens/auth/StorageErrorScreen';
 import AccountRouter from './AccountRouter';

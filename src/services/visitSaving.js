@@ -1,5 +1,8 @@
 import { createVisit, fetchVisit, updateVisit } from '../api/visits';
-import { getVisitChanges, mergeVisitContent } from '../utils/visitContent';
+import {
+  getVisitChanges,
+  mergeVisitContent,
+} from '../utils/visits/visitContent';
 
 const isEmpty = changes => Object.keys(changes).length === 0;
 

@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { toEpochMs } from './timeZones';
-import { isVisitOpen } from './visits';
+import { isVisitOpen } from './visits/visits';
 
 /** Returns the date and time of a visit as an absolute text: delivery can be late. */
 export const formatVisitTime = ({ startsAt, studyTimezone }, formatters) =>

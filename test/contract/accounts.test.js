@@ -1,4 +1,4 @@
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   PASSWORD,
   createEmail,
@@ -7,7 +7,7 @@ import {
   expectInvalidFields,
   expectRefusal,
   readBody,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 const NEW_PASSWORD = 'a different passphrase';
 

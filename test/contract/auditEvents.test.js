@@ -1,5 +1,5 @@
-import { describeContract } from './support/backends';
-import { createBookedVisit, readItems } from './support/scenario';
+import { describeContract } from '../support/contract/backends';
+import { createBookedVisit, readItems } from '../support/contract/scenarios';
 
 const listEvents = ({ coordinator, study }, filter) =>
   readItems(

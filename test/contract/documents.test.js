@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { createPdfFile, createUploadForm } from '../support/documents';
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createEnrolledParticipant,
   expectInvalidFields,
@@ -9,7 +8,8 @@ import {
   postVisit,
   readBody,
   readItems,
-} from './support/scenario';
+} from '../support/contract/scenarios';
+import { createPdfFile, createUploadForm } from '../support/data/documents';
 
 const FILE = createPdfFile('First wording');
 const AMENDED_FILE = createPdfFile('Amended wording');

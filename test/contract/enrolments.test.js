@@ -1,4 +1,4 @@
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createBookedVisit,
   createEnrolledParticipant,
@@ -9,7 +9,7 @@ import {
   postEnrolment,
   readBody,
   readItems,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 const redeemCode = (participant, code) =>
   participant.post('/enrolments/redeem', { code });

@@ -1,5 +1,5 @@
-import { describeContract } from './support/backends';
-import { createBookedVisit } from './support/scenario';
+import { describeContract } from '../support/contract/backends';
+import { createBookedVisit } from '../support/contract/scenarios';
 
 describeContract(backend => {
   const waitForMessage = socket =>

@@ -1,13 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
+  STUDY_FIELDS,
   createEnrolledParticipant,
   expectRefusal,
   readBody,
   readItems,
-  STUDY_FIELDS,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 describeContract(backend => {
   const createFaqs = async () => {

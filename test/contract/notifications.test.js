@@ -1,9 +1,9 @@
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createBookedVisit,
   getInstantInDays,
   readBody,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 const listUnread = participant =>
   readBody(participant.get('/notifications', { params: { unread: true } }));

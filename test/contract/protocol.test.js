@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createEnrolledParticipant,
   expectInvalidFields,
   readBody,
   readItems,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 // Day 14 from this Saturday is also a Saturday.
 const BASELINE_DATE = '2030-06-01';

@@ -1,15 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
+  STUDY_FIELDS,
   createBookedVisit,
   createStudy,
   expectInvalidFields,
   expectRefusal,
   postEnrolment,
   readBody,
-  STUDY_FIELDS,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 describeContract(backend => {
   test('a new study has no contacts and no visit reminders', async () => {

@@ -1,14 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
+  PASSWORD,
   createEmail,
   createStudy,
   expectInvalidFields,
   expectRefusal,
-  PASSWORD,
   readBody,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 describeContract(backend => {
   const createTeam = async () => {

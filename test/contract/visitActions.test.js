@@ -1,11 +1,11 @@
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createBookedVisit,
   expectRefusal,
   getInstantInDays,
   readBody,
   readItems,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 const requestReschedule = ({ participant, visitPath }) =>
   participant.post(`${visitPath}/reschedule-request`, {

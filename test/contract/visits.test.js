@@ -1,4 +1,4 @@
-import { describeContract } from './support/backends';
+import { describeContract } from '../support/contract/backends';
 import {
   createBookedVisit,
   createEnrolledParticipant,
@@ -8,7 +8,7 @@ import {
   postVisit,
   readBody,
   readItems,
-} from './support/scenario';
+} from '../support/contract/scenarios';
 
 describeContract(backend => {
   test('the participant lists a booked visit in full', async () => {

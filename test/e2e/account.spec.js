@@ -2,13 +2,17 @@ const { randomUUID } = require('node:crypto');
 
 const { test, expect, callPlatform, relaunchApp } = require('../support/e2e');
 const {
-  getButton,
-  getText,
   openSetting,
   readMailedCode,
   signIn,
-  submitForm,
 } = require('../support/e2e/account');
+const {
+  clickButton,
+  getButton,
+  getText,
+  openTab,
+  submitForm,
+} = require('../support/e2e/controls');
 
 const NEW_PASSWORD = 'a brand new phrase';
 
@@ -25,8 +29,8 @@ test('a mailed code resets the password and revokes other sessions', async ({
   openPhone,
 }) => {
   const page = await openPhone();
-  await getButton(page, 'Sign in').click();
-  await getButton(page, 'Forgot your password?').click();
+  await clickButton(page, 'Sign in');
+  await clickButton(page, 'Forgot your password?');
   await submitForm(page, { Email: participant.email }, 'Send code');
 
   const code = await readMailedCode(factories, participant.email);
@@ -48,8 +52,8 @@ test('a changed password signs in after signing out', async ({ openPhone }) => {
     { 'Current password': participant.password, 'New password': NEW_PASSWORD },
     'Save password',
   );
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
+  await clickButton(page, 'Sign out');
+  await clickButton(page, 'Yes, sign out');
 
   await signIn(page, { email: participant.email, password: NEW_PASSWORD });
 
@@ -64,7 +68,7 @@ test('signing out of other devices returns the other phone to Welcome', async ({
   const page = await openPhone({ user: participant });
 
   await openSetting(page, 'Sign out of other devices');
-  await getButton(page, 'Sign them out').click();
+  await clickButton(page, 'Sign them out');
 
   await expect(
     getText(otherPage, 'reminders on this phone have stopped'),
@@ -78,11 +82,11 @@ test('deleting the account removes the sign-in and the diary, and keeps the enro
   const page = await openPhone({ user: participant });
   const hasDiaryFile = () =>
     callPlatform(page, 'sqlite.exists', `diary-${participant.id}.db`);
-  await page.getByRole('tab', { name: 'Diary' }).click();
+  await openTab(page, 'Diary');
   await expect.poll(hasDiaryFile).toBe(true);
 
   await openSetting(page, 'Delete account');
-  await getButton(page, 'Delete my account').click();
+  await clickButton(page, 'Delete my account');
   await submitForm(
     page,
     { Password: participant.password },
@@ -110,8 +114,8 @@ test('an invited colleague creates a coordinator account and sees the study', as
     email,
   });
   const page = await openPhone();
-  await getButton(page, 'Create an account').click();
-  await getButton(page, /Do you work on a study/).click();
+  await clickButton(page, 'Create an account');
+  await clickButton(page, /Do you work on a study/);
 
   await submitForm(
     page,

@@ -1,9 +1,12 @@
 const { callPlatform, expect, getInstant, test } = require('../support/e2e');
-const { getButton, getText } = require('../support/e2e/account');
+const {
+  clickButton,
+  getText,
+  toggleSwitch,
+} = require('../support/e2e/controls');
 const { cancelVisit, openStudy } = require('../support/e2e/coordinatorPages');
 const {
   getCalendarEvents,
-  toggleSwitch,
   turnOnCalendarSync,
 } = require('../support/e2e/deviceSync');
 
@@ -18,7 +21,7 @@ test('acceptance 5: a cancelled visit is removed from the chosen calendar', asyn
     startsAt: getInstant(9, '09:00'),
   });
   const page = await openPhone({ user: participant });
-  await getButton(page, 'Sync').click();
+  await clickButton(page, 'Sync');
   await turnOnCalendarSync(page, 'Family (mira@example.org)');
   await expect.poll(() => getCalendarEvents(page)).toHaveLength(2);
   const editor = await openPhone({ user: coordinator });
@@ -39,12 +42,12 @@ test('acceptance 6: a denied calendar permission shows the explanation and the s
   const { participant } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: participant });
   await callPlatform(page, 'calendar.setState', { isGrantedOnRequest: false });
-  await getButton(page, 'Sync').click();
+  await clickButton(page, 'Sync');
 
   await toggleSwitch(page, 'Sync my visits');
 
   await expect(getText(page, 'Calendar access is off')).toBeVisible();
-  await getButton(page, 'Open phone settings').click();
+  await clickButton(page, 'Open phone settings');
   expect(await callPlatform(page, 'links.getOpenedLinks')).toEqual([
     { type: 'settings' },
   ]);
@@ -59,8 +62,8 @@ test('a visit added by hand leaves the calendar when it was entered in error', a
   const visit = await factories.createVisit(participant);
   const page = await openPhone({ user: participant });
   await getText(page, visit.title).click();
-  await getButton(page, 'Add to calendar').click();
-  await getButton(page, 'Add visit').click();
+  await clickButton(page, 'Add to calendar');
+  await clickButton(page, 'Add visit');
   await expect.poll(() => getCalendarEvents(page)).toHaveLength(1);
 
   await coordinator.api.post(`/visits/${visit.id}/void`, {

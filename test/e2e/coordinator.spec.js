@@ -1,10 +1,14 @@
 const { test, expect, dropResponse, getInstant } = require('../support/e2e');
 const {
+  chooseMenuAction,
+  clickButton,
   getButton,
   getField,
   getText,
+  goBack,
+  openTab,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 const {
   createColleague,
   getStudyDate,
@@ -13,7 +17,6 @@ const {
   addParticipant,
   bookVisit,
   cancelVisit,
-  chooseMenuAction,
   enterStart,
   fillNewVisit,
   moveVisit,
@@ -33,8 +36,8 @@ test("a coordinator sets up a study and books a visit that appears on the new pa
     user: await factories.createCoordinator(),
     timeZone: 'Asia/Tokyo',
   });
-  await getButton(page, 'New study').click();
-  await getButton(page, 'Time zone, Tokyo, Japan').click();
+  await clickButton(page, 'New study');
+  await clickButton(page, 'Time zone, Tokyo, Japan');
   await page.getByRole('searchbox').fill('new york');
   await page.getByRole('radio', { name: 'New York, United States' }).click();
   await submitForm(
@@ -53,8 +56,8 @@ test("a coordinator sets up a study and books a visit that appears on the new pa
   ).toBeVisible();
   await expect(getText(page, 'Maria Lopez')).toBeVisible();
 
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Visits' }).click();
+  await goBack(page);
+  await openTab(page, 'Visits');
   await bookVisit(page, {
     participantName: 'Maria Lopez',
     title: 'Blood tests',
@@ -145,7 +148,7 @@ test.describe('in a study with a participant', () => {
 
     await pressSave(page);
     await expect(getText(page, /^Now: .*11:00$/)).toBeVisible();
-    await getButton(page, 'Keep my edits').click();
+    await clickButton(page, 'Keep my edits');
     await saveVisit(page);
 
     const [visit] = await listVisits();
@@ -154,7 +157,7 @@ test.describe('in a study with a participant', () => {
   });
 
   test('a booking whose response is lost is retried without a duplicate', async () => {
-    await getButton(page, 'New visit').click();
+    await clickButton(page, 'New visit');
     await fillNewVisit(page, {
       participantName: 'Maria Lopez',
       date: getStudyDate(3),
@@ -194,8 +197,8 @@ test.describe('in a study with a participant', () => {
     openPhone,
   }) => {
     const participantPage = await openPhone({ user: participant });
-    await page.getByRole('tab', { name: 'Participants' }).click();
-    await getButton(page, /^Maria Lopez, P-001/).click();
+    await openTab(page, 'Participants');
+    await clickButton(page, /^Maria Lopez, P-001/);
 
     await chooseMenuAction(page, 'Withdraw from study');
     await submitForm(page, { Reason: 'Moved abroad' }, 'Withdraw');
@@ -227,7 +230,7 @@ test.describe('in a study with a participant', () => {
     for (let index = 0; index < 54; index += 1) {
       await factories.createEnrolment(study);
     }
-    await page.getByRole('tab', { name: 'Participants' }).click();
+    await openTab(page, 'Participants');
     await getButton(page, /^Maria Lopez, P-001/).hover();
 
     await expect(async () => {

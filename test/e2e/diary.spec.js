@@ -1,15 +1,13 @@
 const {
   createEntry,
   createNumberedEntries,
-} = require('../support/diaryEntries');
+} = require('../support/data/diaryEntries');
 const { test, expect, callPlatform, relaunchApp } = require('../support/e2e');
+const { clickButton, openTab, pickValue } = require('../support/e2e/controls');
 const {
-  clickButton,
   enableLock,
   exportPdf,
   openDiary,
-  openDiaryTab,
-  pickDate,
   readPdfText,
 } = require('../support/e2e/diary');
 
@@ -42,7 +40,7 @@ test('acceptance 8: a symptom is added, edited across a relaunch and deleted', a
   await clickButton(page, 'Save');
   await expect(getEntryCards(page)).toHaveText([/Migraine/]);
   await relaunchApp(page);
-  await openDiaryTab(page);
+  await openTab(page, 'Diary');
   await expect(getEntryCards(page)).toHaveText([/Migraine.*4 of 5 · Severe/]);
 
   await getEntryCards(page).click();
@@ -68,8 +66,8 @@ test('acceptance 9: the PDF of March lists exactly its three entries', async ({
   );
 
   await clickButton(page, 'Share');
-  await pickDate(page, 'From', '2027-03-01');
-  await pickDate(page, 'To', '2027-03-31');
+  await pickValue(page, /^From, /, '2027-03-01');
+  await pickValue(page, /^To, /, '2027-03-31');
   await expect(page.getByText('3 entries')).toBeVisible();
   const text = await readPdfText(await exportPdf(page));
 
@@ -92,7 +90,7 @@ test('acceptance 12: a cancelled biometric prompt keeps the diary hidden', async
   await callPlatform(page, 'biometrics.setOutcome', 'cancel');
 
   await relaunchApp(page);
-  await openDiaryTab(page);
+  await openTab(page, 'Diary');
 
   await expect
     .poll(() => callPlatform(page, 'biometrics.getPromptCount'))
@@ -189,7 +187,7 @@ test('text that is written, searched, shared and exported reaches no request or 
       );
     },
   });
-  await openDiaryTab(page);
+  await openTab(page, 'Diary');
 
   await writeSymptom(page, marker);
   await page.getByLabel('Search your diary').fill(marker);
@@ -200,7 +198,7 @@ test('text that is written, searched, shared and exported reaches no request or 
   await callPlatform(page, 'share.setFailure', false);
   const text = await readPdfText(await exportPdf(page));
   await relaunchApp(page);
-  await openDiaryTab(page);
+  await openTab(page, 'Diary');
   await expect(getEntryCards(page)).toHaveText([new RegExp(marker)]);
 
   expect(text).toContain(marker);

@@ -1,4 +1,4 @@
-const { createPdfFile } = require('../support/documents');
+const { createPdfFile } = require('../support/data/documents');
 const {
   test,
   expect,
@@ -7,9 +7,14 @@ const {
   relaunchApp,
   setOffline,
 } = require('../support/e2e');
-const { getButton, getField } = require('../support/e2e/account');
 const {
   chooseMenuAction,
+  clickButton,
+  getField,
+  goBack,
+  openTab,
+} = require('../support/e2e/controls');
+const {
   openStudy,
   openVisit,
   saveVisit,
@@ -19,8 +24,6 @@ const {
   createDocument,
   getDocumentRow,
   getPdfPage,
-  goBack,
-  openDocumentsTab,
 } = require('../support/e2e/documents');
 
 const TITLE = 'Informed consent form';
@@ -36,13 +39,13 @@ test('acceptance 7: a document opened once online displays again offline', async
     await factories.createStudyWithParticipant();
   await createDocument(coordinator, study);
   const page = await openPhone({ user: participant });
-  await openDocumentsTab(page);
+  await openTab(page, 'Documents');
   await getDocumentRow(page, TITLE).click();
   await expect(getPdfPage(page, 'First wording')).toBeVisible();
 
   await setOffline(page, true);
   await relaunchApp(page);
-  await openDocumentsTab(page);
+  await openTab(page, 'Documents');
   await expect(page.getByText('1 of 1 saved on this phone')).toBeVisible();
   await getDocumentRow(page, TITLE).click();
 
@@ -61,8 +64,8 @@ test('a document is uploaded, opened, replaced by a new version and removed', as
 
   await test.step('upload', async () => {
     await openStudy(admin);
-    await openDocumentsTab(admin);
-    await getButton(admin, 'Upload document').click();
+    await openTab(admin, 'Documents');
+    await clickButton(admin, 'Upload document');
     const file = {
       ...createPdfFile('First wording'),
       name: 'Согласие "1".pdf',
@@ -71,24 +74,24 @@ test('a document is uploaded, opened, replaced by a new version and removed', as
     await getField(admin, 'Title').fill(TITLE);
     await admin.getByLabel('Category').selectOption({ label: 'Consent' });
     await admin.getByRole('radio', { name: 'Whole study' }).click();
-    await getButton(admin, 'Upload and notify').click();
+    await clickButton(admin, 'Upload and notify');
     await getDocumentRow(admin, TITLE).click();
     await expect(admin.getByText(file.name)).toBeVisible();
   });
 
   await test.step('the participant opens it from its notification', async () => {
-    await phone.getByRole('tab', { name: 'Notifications, 1 unread' }).click();
+    await openTab(phone, 'Notifications, 1 unread');
     await phone.getByRole('button', { name: TITLE }).click();
     await expect(getPdfPage(phone, 'First wording')).toBeVisible();
     await expect(getDocumentRow(admin, 'Opened by 1 of 1')).toBeVisible();
     await goBack(phone);
-    await openDocumentsTab(phone);
+    await openTab(phone, 'Documents');
   });
 
   await test.step('a new version replaces the copy', async () => {
-    await getButton(admin, 'Upload new version').click();
+    await clickButton(admin, 'Upload new version');
     await chooseFile(admin, createPdfFile('Amended wording'));
-    await getButton(admin, 'Upload and notify').click();
+    await clickButton(admin, 'Upload and notify');
     await expect(getDocumentRow(admin, 'Opened by 0 of 1')).toBeVisible();
     await phone.getByText('New version available').click();
     await expect(getPdfPage(phone, 'Amended wording')).toBeVisible();
@@ -103,7 +106,7 @@ test('a document is uploaded, opened, replaced by a new version and removed', as
 
   await test.step('removal takes it off the phone', async () => {
     await chooseMenuAction(admin, 'Remove document');
-    await getButton(admin, 'Remove').click();
+    await clickButton(admin, 'Remove');
     await expect(admin.getByText('No documents yet')).toBeVisible();
     await expect(
       phone.getByText('This document is no longer available'),
@@ -136,12 +139,12 @@ test('linked directions open offline unprompted, and count as opened once online
   await saveVisit(admin);
 
   const phone = await openPhone({ user: participant });
-  await openDocumentsTab(phone);
+  await openTab(phone, 'Documents');
   await expect(phone.getByText('1 of 1 saved on this phone')).toBeVisible();
   await setOffline(phone, true);
   await relaunchApp(phone);
   await phone.getByRole('button', { name: visit.title }).first().click();
-  await getButton(phone, 'Open directions document').click();
+  await clickButton(phone, 'Open directions document');
   await expect(getPdfPage(phone, 'Turn left at the park')).toBeVisible();
   expect(await getOpenedCount()).toBe(0);
 

@@ -1,4 +1,5 @@
 const { test, expect } = require('../support/e2e');
+const { openTab } = require('../support/e2e/controls');
 const {
   createFaqs,
   openFaqAdmin,
@@ -15,7 +16,7 @@ test("a coordinator's new FAQ reaches the participant without a refresh", async 
   const { coordinator, study, participant } =
     await factories.createStudyWithParticipant();
   const participantPage = await openPhone({ user: participant });
-  await participantPage.getByRole('tab', { name: 'FAQs' }).click();
+  await openTab(participantPage, 'FAQs');
   const page = await openPhone({ user: coordinator });
   await openFaqAdmin(page, study);
 

@@ -1,14 +1,13 @@
 const { randomUUID } = require('node:crypto');
 
 const { test, expect, dropResponse } = require('../support/e2e');
+const { expireEnrolmentCode, openSetting } = require('../support/e2e/account');
 const {
-  expireEnrolmentCode,
-  getButton,
+  clickButton,
   getField,
   getText,
-  openSetting,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 
 const EMPTY_PLAN_TEXT = 'No visits scheduled yet';
 
@@ -29,7 +28,7 @@ test('acceptance 1: a new participant joins with a valid code and sees an empty 
   openPhone,
 }) => {
   const page = await openPhone();
-  await getButton(page, 'Create an account').click();
+  await clickButton(page, 'Create an account');
   await submitForm(
     page,
     {
@@ -95,7 +94,7 @@ test('a retry after a lost response succeeds with one enrolment', async ({
   await expect(getField(page, 'Enrolment code')).toHaveValue(enrolment.code);
 
   await restoreRedemption();
-  await getButton(page, 'Join study').click();
+  await clickButton(page, 'Join study');
   await expect(page.getByRole('tab', { name: 'Plan' })).toBeVisible();
   await restoreProfile();
 

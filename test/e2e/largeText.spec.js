@@ -1,5 +1,10 @@
 const { test, expect } = require('../support/e2e');
-const { getButton, getText } = require('../support/e2e/account');
+const {
+  clickButton,
+  getText,
+  goBack,
+  openTab,
+} = require('../support/e2e/controls');
 const { openStudy } = require('../support/e2e/coordinatorPages');
 const {
   LARGE_TEXT_DISPLAY,
@@ -41,8 +46,6 @@ const expectReachableControls = async (page, text) => {
   expect(await listUnreachableControls(page), text).toEqual([]);
 };
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
 test("a participant's actions are reachable with doubled text at 320 dp", async ({
   factories,
   openPhone,
@@ -55,20 +58,20 @@ test("a participant's actions are reachable with doubled text at 320 dp", async 
   await setDisplay(page, LARGE_TEXT_DISPLAY);
   await expectReachableControls(page, 'Next visit');
 
-  await getButton(page, /Next visit/).click();
+  await clickButton(page, /Next visit/);
   await expectReachableControls(page, 'How to prepare');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
-  await getButton(page, 'Settings').click();
+  await clickButton(page, 'Settings');
   await expectReachableControls(page, 'Sign out');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await openTab(page, 'Notifications');
   await expectReachableControls(page, 'Mark all read');
 
   await openTab(page, 'Diary');
   await expectReachableControls(page, 'No entries yet');
-  await getButton(page, 'New entry').click();
+  await clickButton(page, 'New entry');
   await expectReachableControls(page, 'Save');
 });
 
@@ -84,12 +87,12 @@ test("a coordinator's actions are reachable with doubled text at 320 dp", async 
   await openStudy(page);
   await expectReachableControls(page, 'Coming up');
 
-  await getButton(page, 'New visit').click();
+  await clickButton(page, 'New visit');
   await expectReachableControls(page, 'Location');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await openTab(page, 'Participants');
   await expectReachableControls(page, 'Invited');
-  await getButton(page, 'Add participant').click();
+  await clickButton(page, 'Add participant');
   await expectReachableControls(page, 'Create code');
 });

@@ -4,8 +4,9 @@ const {
   getInstant,
   relaunchApp,
   setOffline,
-  cutOffApi,
+  blockApi,
 } = require('../support/e2e');
+const { openTab } = require('../support/e2e/controls');
 
 test('acceptance 10: tapping one of two unread notifications opens its visit and leaves one unread', async ({
   factories,
@@ -18,8 +19,8 @@ test('acceptance 10: tapping one of two unread notifications opens its visit and
     startsAt: getInstant(9, '10:00'),
   });
   const page = await openPhone({ user: participant });
-  await page.getByRole('tab', { name: 'Notifications, 2 unread' }).click();
-  await page.getByRole('tab', { name: 'Unread (2)' }).click();
+  await openTab(page, 'Notifications, 2 unread');
+  await openTab(page, 'Unread (2)');
 
   await page.getByRole('button', { name: /New visit, Heart scan/ }).click();
 
@@ -41,7 +42,7 @@ test('Plan, Visit Detail and Notifications open after a launch with no network',
     startsAt: getInstant(9, '10:00'),
   });
   const page = await openPhone({ user: participant });
-  await page.getByRole('tab', { name: 'Notifications, 1 unread' }).click();
+  await openTab(page, 'Notifications, 1 unread');
   await expect(page.getByRole('button', { name: /New visit/ })).toBeVisible();
 
   await setOffline(page, true);
@@ -49,7 +50,7 @@ test('Plan, Visit Detail and Notifications open after a launch with no network',
 
   await expect(page.getByText(/Offline.*last updated/)).toBeVisible();
   await expect(page.getByRole('button', { name: /Heart scan/ })).toBeVisible();
-  await page.getByRole('tab', { name: /Notifications/ }).click();
+  await openTab(page, /Notifications/);
   await page.getByRole('button', { name: /New visit/ }).click();
   await expect(
     page.getByRole('button', { name: "I'll be there" }),
@@ -63,7 +64,7 @@ test('Plan recovers automatically when the server is reachable again', async ({
   const { participant } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: participant });
   await expect(page.getByText('No visits scheduled yet')).toBeVisible();
-  const restoreApi = await cutOffApi(page);
+  const restoreApi = await blockApi(page);
   await relaunchApp(page);
   await expect(page.getByText(/Offline/)).toBeVisible();
   await factories.createVisit(participant, { title: 'Heart scan' });

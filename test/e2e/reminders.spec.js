@@ -6,7 +6,14 @@ const {
   relaunchApp,
   test,
 } = require('../support/e2e');
-const { getButton, getText } = require('../support/e2e/account');
+const {
+  clickButton,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  toggleSwitch,
+} = require('../support/e2e/controls');
 const {
   bookVisit,
   moveVisit,
@@ -16,7 +23,6 @@ const {
   getNotificationState,
   getTriggerTimes,
   syncInBackground,
-  toggleSwitch,
   turnOnPush,
 } = require('../support/e2e/deviceSync');
 
@@ -63,8 +69,8 @@ const setUpStudy = async ({ factories, openPhone }, { isPushOn }) => {
 };
 
 const openUnread = async (page, unreadCount) => {
-  await page.getByRole('tab', { name: 'Notifications' }).click();
-  await page.getByRole('tab', { name: `Unread (${unreadCount})` }).click();
+  await openTab(page, 'Notifications');
+  await openTab(page, `Unread (${unreadCount})`);
 };
 
 for (const isPushOn of [true, false]) {
@@ -89,7 +95,7 @@ for (const isPushOn of [true, false]) {
     await getText(page, TITLE).click();
     await expect(getText(page, /^Reminder \w+ 01:00/)).toBeVisible();
     await expectTriggerAt(page, Date.parse(startsAt) - 8 * HOUR_MS);
-    await getButton(page, 'Back').click();
+    await goBack(page);
     await openUnread(page, 1);
     await expect(getButton(page, /New visit/)).toHaveCount(1);
   });
@@ -111,7 +117,7 @@ for (const isPushOn of [true, false]) {
     await getText(page, TITLE).click();
     await expect(getText(page, /^Reminder \w+ 02:00/)).toBeVisible();
     await expectTriggerAt(page, Date.parse(startsAt) - 7 * HOUR_MS);
-    await getButton(page, 'Back').click();
+    await goBack(page);
     await openUnread(page, 2);
     await expect(getButton(page, /Visit moved/)).toHaveCount(1);
   });
@@ -125,12 +131,12 @@ test('acceptance 4: with the push toggle off, a new visit raises no system notif
     { factories, openPhone },
     { isPushOn: true },
   );
-  await getButton(page, 'Settings').click();
+  await clickButton(page, 'Settings');
   await toggleSwitch(page, 'Push notifications');
   await expect
     .poll(() => participant.api.get('/me'))
     .toMatchObject({ pushEnabled: false });
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await syncInBackground(page, bookInEditor);
   await callPlatform(page, 'appState.setAppState', 'active');

@@ -1,25 +1,27 @@
+const { PROTOCOL_TEMPLATES } = require('../support/data/protocol');
 const { test, expect } = require('../support/e2e');
+const { readMailedCode } = require('../support/e2e/account');
 const {
+  chooseMenuAction,
+  clickButton,
   getButton,
   getText,
-  readMailedCode,
+  goBack,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 const {
   addParticipant,
-  chooseMenuAction,
   enterStart,
   openStudy,
   saveVisit,
 } = require('../support/e2e/coordinatorPages');
 const { getProtocolDate, proposeSchedule } = require('../support/e2e/protocol');
-const { PROTOCOL_TEMPLATES } = require('../support/protocol');
 
 const addTemplate = async (
   page,
   { title, dayOffset, windowAfterDays, location },
 ) => {
-  await getButton(page, 'Add protocol visit').click();
+  await clickButton(page, 'Add protocol visit');
   await page
     .getByRole('radio', {
       name: dayOffset < 0 ? 'Before baseline' : 'On or after baseline',
@@ -58,12 +60,12 @@ test('a study week: schedule, enrol, book 12 visits, move one on request, and re
 
   await test.step('invite a colleague', async () => {
     await chooseMenuAction(page, 'Team');
-    await getButton(page, 'Invite a colleague').click();
+    await clickButton(page, 'Invite a colleague');
     await submitForm(page, { Email: colleague.email }, 'Send invitation');
     const code = await readMailedCode(factories, colleague.email);
     await colleague.api.post('/invitations/redeem', { code });
     await expect(getText(page, 'Sam Reed')).toBeVisible();
-    await getButton(page, 'Back').click();
+    await goBack(page);
   });
 
   await test.step('define the schedule', async () => {
@@ -72,22 +74,22 @@ test('a study week: schedule, enrol, book 12 visits, move one on request, and re
       await addTemplate(page, template);
     }
     await getButton(page, 'Add protocol visit').waitFor();
-    await getButton(page, 'Back').click();
+    await goBack(page);
   });
 
   await test.step('enrol and book', async () => {
     const code = await addParticipant(page, { participantNumber: 'H2-021' });
     await submitForm(participantPage, { 'Enrolment code': code }, 'Join study');
     await proposeSchedule(page, getProtocolDate());
-    await getButton(page, 'Book 12 visits').click();
+    await clickButton(page, 'Book 12 visits');
     await expect(
       participantPage.getByRole('tab', { name: 'Notifications, 12 unread' }),
     ).toBeVisible();
   });
 
   await test.step('the participant asks to move a visit', async () => {
-    await getButton(participantPage, /Week 2(?!\d)/).click();
-    await getButton(participantPage, 'Ask to move').click();
+    await clickButton(participantPage, /Week 2(?!\d)/);
+    await clickButton(participantPage, 'Ask to move');
     await submitForm(
       participantPage,
       { 'Which days and times suit you?': 'Thursday afternoon' },
@@ -98,9 +100,9 @@ test('a study week: schedule, enrol, book 12 visits, move one on request, and re
   const colleaguePage = await openPhone({ user: colleague });
   await test.step('the colleague moves it', async () => {
     await openStudy(colleaguePage);
-    await getButton(colleaguePage, /^Mira Okafor asked to move/).click();
+    await clickButton(colleaguePage, /^Mira Okafor asked to move/);
     await expect(getText(colleaguePage, 'Thursday afternoon')).toBeVisible();
-    await getButton(colleaguePage, 'Choose a new time').click();
+    await clickButton(colleaguePage, 'Choose a new time');
     await enterStart(colleaguePage, {
       date: getProtocolDate(15),
       time: '14:00',
@@ -111,13 +113,13 @@ test('a study week: schedule, enrol, book 12 visits, move one on request, and re
 
   await test.step('the participant confirms', async () => {
     await expect(getText(participantPage, 'Ends at 15:00')).toBeVisible();
-    await getButton(participantPage, "I'll be there").click();
+    await clickButton(participantPage, "I'll be there");
     await expect(
       getText(participantPage, 'You said you will be there'),
     ).toBeVisible();
   });
 
-  await getButton(page, /Week 2(?!\d)/).click();
+  await clickButton(page, /Week 2(?!\d)/);
   await chooseMenuAction(page, 'History');
   await expect(
     getText(page, /^(Dana Whitfield|Sam Reed|Participant H2-021) · /),

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, submitForm } from '../support/controls';
-import { renderApp } from '../support/renderApp';
-import { createEnrolledParticipant } from '../support/scenarios';
+import { pressButton, submitForm } from '../support/app/controls';
+import { renderApp } from '../support/app/renderApp';
+import { createEnrolledParticipant } from '../support/app/scenarios';
 
 const openStudy = async ({ api, coordinator, study }) => {
   const app = await renderApp({ api, user: coordinator });

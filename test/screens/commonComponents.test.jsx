@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../src/components/common';
-import { pressButton, selectOption, submitForm } from '../support/controls';
+import { pressButton, selectOption, submitForm } from '../support/app/controls';
 import '../../src/i18n';
 
 const renderComponent = element => render(element, { wrapper: DesignProvider });

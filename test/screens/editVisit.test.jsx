@@ -6,14 +6,14 @@ import {
   pressButton,
   selectOption,
   submitForm,
-} from '../support/controls';
+} from '../support/app/controls';
 import {
   enterDate,
   enterTime,
   listRequests,
   renderStudy,
-} from '../support/coordinatorScreens';
-import { createStudyWithTeam } from '../support/scenarios';
+} from '../support/app/coordinator';
+import { createStudyWithTeam } from '../support/app/scenarios';
 
 const SAVE_LABEL = 'Save and notify Maria';
 const CONFLICT_NOTICE = 'This visit was changed while you had it open';

@@ -10,9 +10,9 @@ import {
   pressButton,
   pressControl,
   submitForm,
-} from '../support/controls';
-import { fillNewVisit, renderStudy } from '../support/coordinatorScreens';
-import { createStudyWithTeam } from '../support/scenarios';
+} from '../support/app/controls';
+import { fillNewVisit, renderStudy } from '../support/app/coordinator';
+import { createStudyWithTeam } from '../support/app/scenarios';
 
 const SAVE_LABEL = 'Save and notify Maria';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { simulateReinstall } from '../../dev/standIns/storage';
-import { pressButton } from '../support/controls';
-import { renderApp } from '../support/renderApp';
-import { createEnrolledParticipant } from '../support/scenarios';
+import { pressButton } from '../support/app/controls';
+import { renderApp } from '../support/app/renderApp';
+import { createEnrolledParticipant } from '../support/app/scenarios';
 
 const launchWithVisit = async () => {
   const scenario = createEnrolledParticipant();

@@ -7,19 +7,20 @@ const {
   failRoute,
   holdRoute,
 } = require('../support/e2e');
+const { expireEnrolmentCode } = require('../support/e2e/account');
 const {
-  expireEnrolmentCode,
+  clickButton,
   getButton,
   getText,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 
 test('Welcome and Sign in', async ({ openPhone }) => {
   const page = await openPhone();
   await expect(getText(page, 'Your study, by your side.')).toBeVisible();
   await captureState(page, 'auth/welcome');
 
-  await getButton(page, 'Sign in').click();
+  await clickButton(page, 'Sign in');
   await expect(getText(page, 'Welcome back')).toBeVisible();
   await captureState(page, 'auth/sign-in');
 
@@ -35,15 +36,15 @@ test('Welcome and Sign in', async ({ openPhone }) => {
   await captureState(page, 'auth/sign-in-refused');
 
   await holdRoute(page, 'POST /auth/sign-in');
-  await getButton(page, 'Sign in').click();
+  await clickButton(page, 'Sign in');
   await expect(getButton(page, 'Sign in')).toHaveAttribute('aria-busy', 'true');
   await captureState(page, 'auth/sign-in-loading');
 });
 
 test('Forgot password', async ({ openPhone }) => {
   const page = await openPhone();
-  await getButton(page, 'Sign in').click();
-  await getButton(page, 'Forgot your password?').click();
+  await clickButton(page, 'Sign in');
+  await clickButton(page, 'Forgot your password?');
   const email = `${randomUUID().slice(0, 8)}@example.org`;
   const restoreRoute = await failRoute(page, 'POST /auth/password-reset', {
     status: 503,
@@ -54,22 +55,22 @@ test('Forgot password', async ({ openPhone }) => {
   await captureState(page, 'auth/forgot-password-unavailable');
 
   await restoreRoute();
-  await getButton(page, 'Send code').click();
+  await clickButton(page, 'Send code');
   await expect(getText(page, 'Check your inbox')).toBeVisible();
   await captureState(page, 'auth/reset-password');
 });
 
 test('Create account and Accept invitation', async ({ openPhone }) => {
   const page = await openPhone();
-  await getButton(page, 'Create an account').click();
+  await clickButton(page, 'Create an account');
   await expect(getText(page, 'Create your account')).toBeVisible();
   await captureState(page, 'auth/create-account');
 
-  await getButton(page, 'Create account').click();
+  await clickButton(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveCount(3);
   await captureState(page, 'auth/create-account-invalid');
 
-  await getButton(page, /Do you work on a study/).click();
+  await clickButton(page, /Do you work on a study/);
   await expect(getText(page, 'Join a study team')).toBeVisible();
   await captureState(page, 'auth/accept-invitation');
 });

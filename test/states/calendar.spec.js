@@ -1,23 +1,21 @@
 const {
   callPlatform,
-  captureState,
   expect,
   getInstant,
   reopenApp,
   setOffline,
   test,
 } = require('../support/e2e');
-const { getButton, getText } = require('../support/e2e/account');
-const { toggleSwitch } = require('../support/e2e/deviceSync');
+const {
+  clickButton,
+  goBack,
+  toggleSwitch,
+} = require('../support/e2e/controls');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const setCalendarState = async (page, changes) => {
   await callPlatform(page, 'calendar.setState', changes);
   await reopenApp(page);
-};
-
-const captureWithText = async (page, text, stateName) => {
-  await expect(getText(page, text)).toBeVisible();
-  await captureState(page, `calendar/${stateName}`);
 };
 
 const openPlan = async ({ factories, openPhone }) => {
@@ -38,47 +36,71 @@ const openPlan = async ({ factories, openPhone }) => {
 
 test('turning calendar sync on and off', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
-  await getButton(page, 'Sync').click();
-  await captureWithText(page, 'How your next visit will look', 'off');
+  await clickButton(page, 'Sync');
+  await captureWhenVisible(
+    page,
+    'How your next visit will look',
+    'calendar/off',
+  );
 
   await toggleSwitch(page, 'Sync my visits');
-  await captureWithText(page, 'to start syncing', 'choose');
+  await captureWhenVisible(page, 'to start syncing', 'calendar/choose');
 
   await page.getByRole('combobox').selectOption({ label: 'Home (iCloud)' });
   await toggleSwitch(page, 'Show details');
-  await captureWithText(page, '2 visits in your calendar', 'synced');
+  await captureWhenVisible(
+    page,
+    '2 visits in your calendar',
+    'calendar/synced',
+  );
 
   await setOffline(page, true);
-  await captureWithText(page, 'Offline', 'offline');
+  await captureWhenVisible(page, 'Offline', 'calendar/offline');
 
   await toggleSwitch(page, 'Sync my visits');
-  await captureWithText(page, 'Turn off calendar sync?', 'turn-off');
+  await captureWhenVisible(
+    page,
+    'Turn off calendar sync?',
+    'calendar/turn-off',
+  );
 });
 
 test('calendar sync problems', async ({ factories, openPhone }) => {
   const page = await openPlan({ factories, openPhone });
-  await getButton(page, 'Sync').click();
+  await clickButton(page, 'Sync');
   await setCalendarState(page, { isGrantedOnRequest: false });
   await toggleSwitch(page, 'Sync my visits');
-  await captureWithText(page, 'Calendar access is off', 'denied');
+  await captureWhenVisible(page, 'Calendar access is off', 'calendar/denied');
 
   await setCalendarState(page, { isGranted: true });
   await toggleSwitch(page, 'Sync my visits');
   await page.getByRole('combobox').selectOption({ label: 'Home (iCloud)' });
   await expect(page.getByText('2 visits in your calendar')).toBeVisible();
   await setCalendarState(page, { isFailing: true });
-  await captureWithText(page, 'could not be updated', 'failed');
+  await captureWhenVisible(page, 'could not be updated', 'calendar/failed');
 
   await callPlatform(page, 'calendar.deleteCalendar', '1');
   await setCalendarState(page, { isFailing: false });
-  await captureWithText(page, 'no longer available', 'calendar-missing');
+  await captureWhenVisible(
+    page,
+    'no longer available',
+    'calendar/calendar-missing',
+  );
 
   await callPlatform(page, 'calendar.deleteCalendar', '2');
   await reopenApp(page);
-  await captureWithText(page, 'No calendar can take new events', 'read-only');
+  await captureWhenVisible(
+    page,
+    'No calendar can take new events',
+    'calendar/read-only',
+  );
 
-  await getButton(page, 'Back').click();
-  await captureWithText(page, 'calendar may be out of date', 'plan-warning');
+  await goBack(page);
+  await captureWhenVisible(
+    page,
+    'calendar may be out of date',
+    'calendar/plan-warning',
+  );
 });
 
 test('adding one visit', async ({ factories, openPhone }) => {
@@ -86,18 +108,22 @@ test('adding one visit', async ({ factories, openPhone }) => {
   // Capturing large text remounts the footer, which closes its dialog.
   const reopenDialog = async () => {
     await page.keyboard.press('Escape');
-    await getButton(page, 'Add to calendar').click();
+    await clickButton(page, 'Add to calendar');
   };
   await page.getByText('Week 4 blood tests').click();
   await setCalendarState(page, { isGrantedOnRequest: false });
-  await getButton(page, 'Add to calendar').click();
-  await captureWithText(page, 'Calendar access is off', 'add-denied');
+  await clickButton(page, 'Add to calendar');
+  await captureWhenVisible(
+    page,
+    'Calendar access is off',
+    'calendar/add-denied',
+  );
 
   await setCalendarState(page, { isGranted: true });
   await reopenDialog();
-  await captureWithText(page, 'Choose a calendar', 'add-choose');
+  await captureWhenVisible(page, 'Choose a calendar', 'calendar/add-choose');
 
   await reopenDialog();
-  await getButton(page, 'Add visit').click();
-  await captureWithText(page, 'In your calendar', 'added');
+  await clickButton(page, 'Add visit');
+  await captureWhenVisible(page, 'In your calendar', 'calendar/added');
 });

@@ -7,47 +7,44 @@ const {
   holdRoute,
   setOffline,
 } = require('../support/e2e');
+const { expireEnrolmentCode } = require('../support/e2e/account');
 const {
-  expireEnrolmentCode,
+  chooseMenuAction,
+  clickButton,
   getButton,
   getField,
-  getText,
+  goBack,
+  openTab,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 const { getStudyDate } = require('../support/e2e/coordinatorFactories');
 const {
   addInstruction,
   addParticipant,
-  chooseMenuAction,
   enterStart,
   fillNewVisit,
   openStudy,
   openVisit,
   pressSave,
 } = require('../support/e2e/coordinatorPages');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const FASTING = {
   text: 'Fast for 8 hours. Water is fine.',
   remindOffsetMin: 480,
 };
 
-const captureWhenVisible = async (page, locator, stateName) => {
+const captureWithLocator = async (page, locator, stateName) => {
   await expect(locator.first()).toBeVisible();
   await captureState(page, `coordinator/${stateName}`);
 };
 
-const captureText = (page, text, stateName) =>
-  captureWhenVisible(page, getText(page, text), stateName);
-
 const captureDialog = async (page, name, stateName) => {
-  await captureWhenVisible(page, page.getByRole('dialog', { name }), stateName);
-  await getButton(page, 'Close').click();
+  await captureWithLocator(page, page.getByRole('dialog', { name }), stateName);
+  await clickButton(page, 'Close');
 };
 
-const openParticipants = page =>
-  page.getByRole('tab', { name: 'Participants' }).click();
-
-const seedRunningStudy = async factories => {
+const createRunningStudy = async factories => {
   const { coordinator, study, participant } =
     await factories.createStudyWithParticipant();
   const grace = await factories.enrolParticipant(
@@ -95,11 +92,11 @@ test('a first study, from the empty Home to its first code', async ({
   openPhone,
 }) => {
   const page = await openPhone({ user: await factories.createCoordinator() });
-  await captureText(page, 'No studies yet', 'home-empty');
+  await captureWhenVisible(page, 'No studies yet', 'coordinator/home-empty');
 
-  await getButton(page, 'New study').click();
-  await captureText(page, 'Study name', 'study-new');
-  await getButton(page, /^Time zone, /).click();
+  await clickButton(page, 'New study');
+  await captureWhenVisible(page, 'Study name', 'coordinator/study-new');
+  await clickButton(page, /^Time zone, /);
   await page.getByRole('searchbox').fill('united states');
   await captureDialog(page, 'Time zone', 'study-time-zone');
   await submitForm(
@@ -107,57 +104,69 @@ test('a first study, from the empty Home to its first code', async ({
     { 'Study name': 'HEART-2', 'Team phone': '12' },
     'Create study',
   );
-  await captureText(page, /^Not saved yet/, 'study-invalid');
+  await captureWhenVisible(page, /^Not saved yet/, 'coordinator/study-invalid');
 
   await submitForm(page, { 'Team phone': '' }, 'Create study');
-  await captureText(page, 'No visits coming up', 'visits-empty');
-  await openParticipants(page);
-  await captureText(page, 'No participants yet', 'participants-empty');
-  await getButton(page, 'Add participant').click();
-  await captureText(page, 'Study number', 'participant-add');
-  await getButton(page, 'Back').click();
+  await captureWhenVisible(
+    page,
+    'No visits coming up',
+    'coordinator/visits-empty',
+  );
+  await openTab(page, 'Participants');
+  await captureWhenVisible(
+    page,
+    'No participants yet',
+    'coordinator/participants-empty',
+  );
+  await clickButton(page, 'Add participant');
+  await captureWhenVisible(page, 'Study number', 'coordinator/participant-add');
+  await goBack(page);
   await addParticipant(page, {
     participantNumber: 'H2-048',
     phone: '212 555 0177',
     sendSms: true,
   });
-  await captureText(page, 'This code was sent by text.', 'participant-invited');
-  await getButton(page, 'Issue a new code').click();
+  await captureWhenVisible(
+    page,
+    'This code was sent by text.',
+    'coordinator/participant-invited',
+  );
+  await clickButton(page, 'Issue a new code');
   await captureDialog(page, 'Issue a new code?', 'participant-reissue');
 });
 
 test.describe('a running study', () => {
-  let seed;
+  let scenario;
   let page;
 
   test.beforeEach(async ({ factories, openPhone }) => {
-    seed = await seedRunningStudy(factories);
-    page = await openPhone({ user: seed.coordinator });
+    scenario = await createRunningStudy(factories);
+    page = await openPhone({ user: scenario.coordinator });
   });
 
   test('Home and the visit list', async () => {
-    await captureText(page, '3 active participants', 'home');
+    await captureWhenVisible(page, '3 active participants', 'coordinator/home');
     await openStudy(page);
-    await captureText(page, 'Grace Hall', 'visits');
-    await getButton(page, 'More options').click();
+    await captureWhenVisible(page, 'Grace Hall', 'coordinator/visits');
+    await clickButton(page, 'More options');
     await captureDialog(page, 'Harbor Heart Study', 'study-menu');
-    await page.getByRole('tab', { name: 'Earlier' }).click();
-    await captureText(page, 'Screening', 'visits-earlier');
+    await openTab(page, 'Earlier');
+    await captureWhenVisible(page, 'Screening', 'coordinator/visits-earlier');
     await setOffline(page, true);
-    await captureText(page, 'Offline', 'visits-offline');
+    await captureWhenVisible(page, 'Offline', 'coordinator/visits-offline');
   });
 
   test('loading', async () => {
     await holdRoute(page, 'GET /visits');
     await holdRoute(page, 'GET /enrolments');
     await openStudy(page);
-    await captureWhenVisible(
+    await captureWithLocator(
       page,
       page.getByRole('progressbar'),
       'visits-loading',
     );
-    await openParticipants(page);
-    await captureWhenVisible(
+    await openTab(page, 'Participants');
+    await captureWithLocator(
       page,
       page.getByRole('searchbox'),
       'participants-loading',
@@ -168,9 +177,9 @@ test.describe('a running study', () => {
     await failRoute(page, 'GET /visits');
     await failRoute(page, 'GET /enrolments');
     await openStudy(page);
-    await captureText(page, 'Try again', 'visits-error');
-    await openParticipants(page);
-    await captureWhenVisible(
+    await captureWhenVisible(page, 'Try again', 'coordinator/visits-error');
+    await openTab(page, 'Participants');
+    await captureWithLocator(
       page,
       page.getByRole('searchbox'),
       'participants-error',
@@ -178,39 +187,55 @@ test.describe('a running study', () => {
   });
 
   test('participants', async ({ factories }) => {
-    await expireEnrolmentCode(factories, seed.invitation);
+    await expireEnrolmentCode(factories, scenario.invitation);
     await openStudy(page);
-    await openParticipants(page);
-    await captureText(page, 'Ravi Shah', 'participants');
+    await openTab(page, 'Participants');
+    await captureWhenVisible(page, 'Ravi Shah', 'coordinator/participants');
 
-    await getButton(page, /^P-005, /).click();
-    await captureText(page, /^It stopped working/, 'participant-code-expired');
-    await getButton(page, 'Back').click();
+    await clickButton(page, /^P-005, /);
+    await captureWhenVisible(
+      page,
+      /^It stopped working/,
+      'coordinator/participant-code-expired',
+    );
+    await goBack(page);
 
-    await getButton(page, /^Grace Hall, P-002/).click();
-    await captureText(page, 'Screening', 'participant-active');
+    await clickButton(page, /^Grace Hall, P-002/);
+    await captureWhenVisible(
+      page,
+      'Screening',
+      'coordinator/participant-active',
+    );
     await chooseMenuAction(page, 'Edit phone number');
     await captureDialog(page, 'Edit phone number', 'participant-phone');
     await chooseMenuAction(page, 'Withdraw from study');
     await captureDialog(page, 'Withdraw Grace Hall?', 'participant-withdraw');
-    await getButton(page, 'Back').click();
+    await goBack(page);
 
     await page.getByRole('searchbox').fill('nobody');
-    await captureText(page, 'Nobody matches', 'participants-no-match');
+    await captureWhenVisible(
+      page,
+      'Nobody matches',
+      'coordinator/participants-no-match',
+    );
   });
 
   test('a new visit', async () => {
     await openStudy(page);
-    await getButton(page, 'New visit').click();
-    await captureText(page, 'Location', 'visit-new');
-    await getButton(page, 'Participant, Choose').click();
+    await clickButton(page, 'New visit');
+    await captureWhenVisible(page, 'Location', 'coordinator/visit-new');
+    await clickButton(page, 'Participant, Choose');
     await captureDialog(
       page,
       'Choose a participant',
       'visit-participant-picker',
     );
     await pressSave(page);
-    await captureText(page, /^Not saved yet/, 'visit-invalid');
+    await captureWhenVisible(
+      page,
+      /^Not saved yet/,
+      'coordinator/visit-invalid',
+    );
 
     await fillNewVisit(page, {
       participantName: 'Maria Lopez',
@@ -218,22 +243,26 @@ test.describe('a running study', () => {
       time: '10:30',
     });
     await addInstruction(page, FASTING);
-    await captureText(page, /^Overlaps another/, 'visit-overlap');
+    await captureWhenVisible(
+      page,
+      /^Overlaps another/,
+      'coordinator/visit-overlap',
+    );
     await getButton(page, FASTING.text).click();
     await captureDialog(page, 'Edit instruction', 'visit-instruction');
-    await getButton(page, /^Duration, /).click();
+    await clickButton(page, /^Duration, /);
     await captureDialog(page, 'Duration', 'visit-duration');
     await enterStart(page, { date: '2025-11-02', time: '01:30' });
     await page.getByRole('radio', { name: 'The first 01:30' }).click();
-    await captureText(
+    await captureWhenVisible(
       page,
       'This time has already passed',
-      'visit-repeated-time',
+      'coordinator/visit-repeated-time',
     );
   });
 
   test('a booked visit', async ({ factories }) => {
-    const { coordinator, participant, visit } = seed;
+    const { coordinator, participant, visit } = scenario;
     await factories.executeSql(
       'update visits set window_start = current_date + 2, window_end = current_date + 7 where id = :id',
       { id: visit.id },
@@ -244,7 +273,11 @@ test.describe('a running study', () => {
     });
     await openStudy(page);
     await openVisit(page, visit.title);
-    await captureText(page, 'Maria asked to move this visit', 'visit-edit');
+    await captureWhenVisible(
+      page,
+      'Maria asked to move this visit',
+      'coordinator/visit-edit',
+    );
     await chooseMenuAction(page, 'Cancel visit');
     await captureDialog(page, 'Cancel this visit?', 'visit-cancel');
     await chooseMenuAction(page, 'Entered in error');
@@ -257,10 +290,18 @@ test.describe('a running study', () => {
       startsAt: getInstant(5, '14:00'),
       location: 'Imaging Centre',
     });
-    await captureText(page, 'See what changed', 'visit-outside-window');
+    await captureWhenVisible(
+      page,
+      'See what changed',
+      'coordinator/visit-outside-window',
+    );
     await pressSave(page);
     await captureDialog(page, 'What changed', 'visit-conflict');
     await setOffline(page, true);
-    await captureText(page, 'reconnect to save', 'visit-offline');
+    await captureWhenVisible(
+      page,
+      'reconnect to save',
+      'coordinator/visit-offline',
+    );
   });
 });

@@ -1,10 +1,10 @@
-const { mkdir, writeFile } = require('fs/promises');
+const { mkdir, writeFile } = require('node:fs/promises');
 
 const { getDiaryDatabaseName } = require('../../src/services/diary/diary');
 const {
   createEntry,
   createNumberedEntries,
-} = require('../support/diaryEntries');
+} = require('../support/data/diaryEntries');
 const {
   test,
   expect,
@@ -16,12 +16,12 @@ const {
 } = require('../support/e2e');
 const {
   clickButton,
-  enableLock,
-  exportPdf,
-  openDiary,
-  openDiaryTab,
-  pickDate,
-} = require('../support/e2e/diary');
+  goBack,
+  openTab,
+  pickValue,
+} = require('../support/e2e/controls');
+const { enableLock, exportPdf, openDiary } = require('../support/e2e/diary');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const now = '2027-03-08T09:41:00-05:00';
 const createEntryAt = (dayAndTime, fields) =>
@@ -55,32 +55,29 @@ const longEntry = createEntryAt('03-08T09:00', {
   body: '<b>5 µg</b> & more.\nIt came back in the evening. '.repeat(6),
 });
 
-const capture = async (page, stateName, text) => {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureState(page, `diary/${stateName}`);
-};
-
 test('Diary', async ({ factories, openPhone }) => {
   const { page } = await openDiary({ factories, openPhone }, { entries, now });
   await clickButton(page, 'Got it');
-  await capture(page, 'list', 'Study tablet');
+  await captureWhenVisible(page, 'Study tablet', 'diary/list');
 
   await setOffline(page, true);
   await page.getByLabel('Search your diary').fill('vertigo');
-  await capture(page, 'list-offline-no-matches', 'No matching entries');
+  await captureWhenVisible(
+    page,
+    'No matching entries',
+    'diary/list-offline-no-matches',
+  );
 });
 
 test('Diary without entries', async ({ factories, openPhone }) => {
   const { page, user } = await openDiary({ factories, openPhone });
-  await capture(page, 'list-empty', 'No entries yet');
+  await captureWhenVisible(page, 'No entries yet', 'diary/list-empty');
 
   const keyName = `databaseKey:${getDiaryDatabaseName(user.id)}`;
   await callPlatform(page, 'secureStorage.removeItem', keyName);
   await relaunchApp(page);
-  await openDiaryTab(page);
-  await capture(page, 'list-error', 'could not be opened');
+  await openTab(page, 'Diary');
+  await captureWhenVisible(page, 'could not be opened', 'diary/list-error');
 
   await page.evaluate(() => {
     globalThis.trialsidePlatform.sqlite.exists = () => new Promise(() => {});
@@ -93,36 +90,40 @@ test('Diary without entries', async ({ factories, openPhone }) => {
 test('Entry Editor', async ({ factories, openPhone }) => {
   const { page } = await openDiary({ factories, openPhone }, { entries, now });
   await clickButton(page, /^Headache, Symptom, 08:10/);
-  await capture(page, 'editor-edit', 'Edit entry');
+  await captureWhenVisible(page, 'Edit entry', 'diary/editor-edit');
 
-  await clickButton(page, 'Back');
+  await goBack(page);
   await clickButton(page, 'New entry');
   await clickButton(page, 'Save');
-  await capture(page, 'editor-invalid', 'Enter what you noticed');
+  await captureWhenVisible(
+    page,
+    'Enter what you noticed',
+    'diary/editor-invalid',
+  );
 
   await clickButton(page, 'Add again: Study tablet, 10 mg');
   await relaunchApp(page);
-  await openDiaryTab(page);
-  await capture(page, 'list-draft', 'unfinished entry');
+  await openTab(page, 'Diary');
+  await captureWhenVisible(page, 'unfinished entry', 'diary/list-draft');
 
   await clickButton(page, 'Continue writing');
   await callPlatform(page, 'sqlite.setDiskFull', true);
   await clickButton(page, 'Save');
-  await capture(page, 'editor-save-failed', 'Not saved');
+  await captureWhenVisible(page, 'Not saved', 'diary/editor-save-failed');
 });
 
 test('Share View', async ({ factories, openPhone }) => {
   const { page } = await openDiary({ factories, openPhone }, { entries, now });
   await clickButton(page, 'Share');
-  await capture(page, 'share', '7 entries');
+  await captureWhenVisible(page, '7 entries', 'diary/share');
 
   await clickButton(page, 'Choose what to show');
   await page.getByRole('checkbox', { name: 'Notes' }).click();
-  await capture(page, 'share-selection', 'Show 6 entries');
+  await captureWhenVisible(page, 'Show 6 entries', 'diary/share-selection');
 
   await clickButton(page, 'Show 6 entries');
-  await pickDate(page, 'To', '2027-01-31');
-  await capture(page, 'share-empty', 'Nothing to show');
+  await pickValue(page, /^To, /, '2027-01-31');
+  await captureWhenVisible(page, 'Nothing to show', 'diary/share-empty');
 });
 
 test('Share View of 10,000 entries', async ({ factories, openPhone }) => {
@@ -140,7 +141,7 @@ test('Share View of 10,000 entries', async ({ factories, openPhone }) => {
 
   await clickButton(page, 'Share');
 
-  await capture(page, 'share-long', '10000 entries');
+  await captureWhenVisible(page, '10000 entries', 'diary/share-long');
   expect(await page.getByText(/^\w.*, \d of 5$/).count()).toBeLessThan(50);
 });
 
@@ -148,17 +149,21 @@ test('Lock and settings', async ({ factories, openPhone }) => {
   const { page } = await openDiary({ factories, openPhone }, { entries, now });
   await enableLock(page);
   await clickButton(page, 'Delete diary');
-  await capture(page, 'delete-diary', 'Delete your diary?');
+  await captureWhenVisible(page, 'Delete your diary?', 'diary/delete-diary');
 
   await clickButton(page, 'Cancel');
-  await clickButton(page, 'Back');
+  await goBack(page);
   await callPlatform(page, 'biometrics.setOutcome', 'cancel');
   await reopenApp(page);
-  await capture(page, 'locked', 'Your diary is locked');
+  await captureWhenVisible(page, 'Your diary is locked', 'diary/locked');
 
   await callPlatform(page, 'biometrics.setEnrolled', false);
   await clickButton(page, 'Unlock');
-  await capture(page, 'locked-prompt-failed', 'Use account password');
+  await captureWhenVisible(
+    page,
+    'Use account password',
+    'diary/locked-prompt-failed',
+  );
 
   await clickButton(page, 'Use account password');
   await page.getByLabel('Password', { exact: true }).fill('not the password');
@@ -178,10 +183,14 @@ test('Long content after withdrawal', async ({ factories, openPhone }) => {
   });
   await expect(page.getByText('participation has ended')).toBeVisible();
   await clickButton(page, /diary/i);
-  await capture(page, 'list-read-only', 'Study tablet');
+  await captureWhenVisible(page, 'Study tablet', 'diary/list-read-only');
 
   await clickButton(page, /^Tingling/);
-  await capture(page, 'entry-read-only', 'Very severe, 5 of 5');
+  await captureWhenVisible(
+    page,
+    'Very severe, 5 of 5',
+    'diary/entry-read-only',
+  );
 });
 
 test('Share View and PDF in Spanish', async ({ factories, openPhone }) => {
@@ -190,7 +199,7 @@ test('Share View and PDF in Spanish', async ({ factories, openPhone }) => {
     { entries: [longEntry, ...entries], now, locale: 'es-ES' },
   );
   await clickButton(page, 'Compartir');
-  await capture(page, 'share-spanish', '8 entradas');
+  await captureWhenVisible(page, '8 entradas', 'diary/share-spanish');
 
   const pdf = await exportPdf(page);
   if (process.env.SCREENSHOTS) {

@@ -1,4 +1,4 @@
-const { createPdfFile } = require('../support/documents');
+const { createPdfFile } = require('../support/data/documents');
 const {
   test,
   expect,
@@ -9,20 +9,21 @@ const {
   relaunchApp,
   setOffline,
 } = require('../support/e2e');
-const { getButton } = require('../support/e2e/account');
 const {
   chooseMenuAction,
-  openStudy,
-} = require('../support/e2e/coordinatorPages');
+  clickButton,
+  goBack,
+  openTab,
+} = require('../support/e2e/controls');
+const { openStudy } = require('../support/e2e/coordinatorPages');
 const { readDemoFile } = require('../support/e2e/demoFiles');
 const {
   chooseFile,
   createDocument,
   createVersion,
   getDocumentRow,
-  goBack,
-  openDocumentsTab,
 } = require('../support/e2e/documents');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const CONSENT = 'Informed consent form';
 const INFORMATION =
@@ -48,13 +49,6 @@ const createDocuments = async ({ coordinator, study, participant }) => {
   return addDocument(INFORMATION, 'information_sheet', information);
 };
 
-const captureWithText = async (page, text, name) => {
-  await expect(
-    page.getByText(text).locator('visible=true').last(),
-  ).toBeVisible();
-  await captureState(page, name);
-};
-
 const holdDownloads = page =>
   page.evaluate(() => {
     globalThis.releaseDownloads =
@@ -62,7 +56,7 @@ const holdDownloads = page =>
   });
 
 /** Captures the loading, error and empty states of the Documents tab. */
-const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
+const captureListWithoutRows = async ({ openPhone, user, area, openList }) => {
   let restoreList;
   const page = await openPhone({
     user,
@@ -70,69 +64,73 @@ const captureListWithoutRows = async ({ openPhone, user, area, openTab }) => {
       restoreList = await failRoute(phone, 'GET /documents');
     },
   });
-  await openTab(page);
-  await captureWithText(page, 'This did not load', `${area}/error`);
+  await openList(page);
+  await captureWhenVisible(page, 'This did not load', `${area}/error`);
 
   const releaseList = await holdRoute(page, 'GET /documents');
   await restoreList();
   await relaunchApp(page);
-  await openTab(page);
+  await openList(page);
   await expect(
     page.getByRole('progressbar', { name: 'Loading' }),
   ).toBeVisible();
   await captureState(page, `${area}/loading`);
 
   releaseList();
-  await captureWithText(page, 'No documents yet', `${area}/empty`);
+  await captureWhenVisible(page, 'No documents yet', `${area}/empty`);
 };
 
 const openDocumentsAdmin = async page => {
   await openStudy(page);
-  await openDocumentsTab(page);
+  await openTab(page, 'Documents');
 };
 
 test('Documents', async ({ factories, openPhone }) => {
   const scenario = await factories.createStudyWithParticipant();
   const information = await createDocuments(scenario);
   const page = await openPhone({ user: scenario.participant });
-  await openDocumentsTab(page);
+  await openTab(page, 'Documents');
 
   await getDocumentRow(page, DIRECTIONS).click();
-  await captureWithText(page, 'Page 1 of 1', 'document-viewer/pdf');
+  await captureWhenVisible(page, 'Page 1 of 1', 'document-viewer/pdf');
   await goBack(page);
   await getDocumentRow(page, INFORMATION).click();
   await expect(page.getByText('Page 1 of 3')).toBeVisible();
   await goBack(page);
   await getDocumentRow(page, CONSENT).click();
-  await captureWithText(page, 'could not show', 'document-viewer/unreadable');
+  await captureWhenVisible(
+    page,
+    'could not show',
+    'document-viewer/unreadable',
+  );
   await goBack(page);
   await callPlatform(page, 'files.failNextDownload');
   await getDocumentRow(page, EXPENSES).click();
-  await captureWithText(page, 'has free space', 'document-viewer/failed');
+  await captureWhenVisible(page, 'has free space', 'document-viewer/failed');
   await goBack(page);
 
   await holdDownloads(page);
   await getDocumentRow(page, PARKING).click();
-  await captureWithText(page, 'Getting the', 'document-viewer/downloading');
+  await captureWhenVisible(page, 'Getting the', 'document-viewer/downloading');
   await goBack(page);
-  await captureWithText(page, 'Downloading · 50%', 'documents/content');
+  await captureWhenVisible(page, 'Downloading · 50%', 'documents/content');
   await page.evaluate(() => globalThis.releaseDownloads());
   await getDocumentRow(page, PARKING).click();
-  await captureWithText(page, 'Zoom 100%', 'document-viewer/image');
-  await getButton(page, 'Zoom in').click();
-  await getButton(page, 'Zoom in').click();
-  await captureWithText(page, 'Zoom 200%', 'document-viewer/image-zoomed');
+  await captureWhenVisible(page, 'Zoom 100%', 'document-viewer/image');
+  await clickButton(page, 'Zoom in');
+  await clickButton(page, 'Zoom in');
+  await captureWhenVisible(page, 'Zoom 200%', 'document-viewer/image-zoomed');
   await goBack(page);
 
   await createVersion(scenario.coordinator, information, createPdfFile('New'));
   await expect(page.getByText('New version available')).toBeVisible();
   await setOffline(page, true);
-  await captureWithText(page, /last updated/, 'documents/offline');
+  await captureWhenVisible(page, /last updated/, 'documents/offline');
   await getDocumentRow(page, INFORMATION).click();
-  await captureWithText(page, 'Page 1 of 3', 'document-viewer/outdated');
+  await captureWhenVisible(page, 'Page 1 of 3', 'document-viewer/outdated');
   await goBack(page);
   await getDocumentRow(page, EXPENSES).click();
-  await captureWithText(page, 'You are offline', 'document-viewer/offline');
+  await captureWhenVisible(page, 'You are offline', 'document-viewer/offline');
 });
 
 test('Documents without rows', async ({ factories, openPhone }) => {
@@ -141,7 +139,7 @@ test('Documents without rows', async ({ factories, openPhone }) => {
     openPhone,
     user: participant,
     area: 'documents',
-    openTab: openDocumentsTab,
+    openList: page => openTab(page, 'Documents'),
   });
 });
 
@@ -151,7 +149,7 @@ test('Documents Admin without rows', async ({ factories, openPhone }) => {
     openPhone,
     user: coordinator,
     area: 'documents-admin',
-    openTab: openDocumentsAdmin,
+    openList: openDocumentsAdmin,
   });
 });
 
@@ -166,37 +164,41 @@ test('Documents Admin', async ({ factories, openPhone }) => {
   });
   const page = await openPhone({ user: coordinator });
   await openDocumentsAdmin(page);
-  await captureWithText(page, 'Opened by 1 of 2', 'documents-admin/content');
+  await captureWhenVisible(page, 'Opened by 1 of 2', 'documents-admin/content');
   await page.getByLabel('Search by title').fill('insurance');
-  await captureWithText(page, 'No matching', 'documents-admin/no-results');
+  await captureWhenVisible(page, 'No matching', 'documents-admin/no-results');
   await page.getByLabel('Search by title').fill('');
 
   await getDocumentRow(page, INFORMATION).click();
-  await captureWithText(page, 'about.pdf', 'documents-admin/detail');
+  await captureWhenVisible(page, 'about.pdf', 'documents-admin/detail');
   await getDocumentRow(page, 'Opened by 1 of 2').click();
-  await captureWithText(page, 'Jon Weber', 'documents-admin/audience');
+  await captureWhenVisible(page, 'Jon Weber', 'documents-admin/audience');
   await goBack(page);
-  await getButton(page, 'Upload new version').click();
-  await captureWithText(page, 'in place of', 'documents-admin/new-version');
+  await clickButton(page, 'Upload new version');
+  await captureWhenVisible(page, 'in place of', 'documents-admin/new-version');
   await goBack(page);
   await chooseMenuAction(page, 'Edit details');
-  await captureWithText(page, 'Category', 'documents-admin/edit');
+  await captureWhenVisible(page, 'Category', 'documents-admin/edit');
   await goBack(page);
   await chooseMenuAction(page, 'Remove document');
-  await captureWithText(page, 'cannot be undone', 'documents-admin/remove');
-  await getButton(page, 'Cancel').click();
+  await captureWhenVisible(page, 'cannot be undone', 'documents-admin/remove');
+  await clickButton(page, 'Cancel');
   await setOffline(page, true);
-  await captureWithText(page, /last updated/, 'documents-admin/detail-offline');
+  await captureWhenVisible(
+    page,
+    /last updated/,
+    'documents-admin/detail-offline',
+  );
 });
 
 test('Upload', async ({ factories, openPhone }) => {
   const { coordinator } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: coordinator });
   await openDocumentsAdmin(page);
-  await getButton(page, 'Upload document').click();
-  await captureWithText(page, 'Choose a file', 'document-upload/empty');
-  await getButton(page, 'Upload and notify').click();
-  await captureWithText(page, 'Choose who can', 'document-upload/invalid');
+  await clickButton(page, 'Upload document');
+  await captureWhenVisible(page, 'Choose a file', 'document-upload/empty');
+  await clickButton(page, 'Upload and notify');
+  await captureWhenVisible(page, 'Choose who can', 'document-upload/invalid');
 
   await chooseFile(page, { ...createPdfFile('A'), name: 'Signed_consent.pdf' });
   await page.getByLabel('Category').selectOption({ label: 'Consent' });
@@ -204,6 +206,6 @@ test('Upload', async ({ factories, openPhone }) => {
   await page.getByRole('button', { name: /^Participant, / }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Maria' }).click();
   await holdRoute(page, 'POST /documents');
-  await getButton(page, 'Upload and notify').click();
-  await captureWithText(page, 'Uploading', 'document-upload/uploading');
+  await clickButton(page, 'Upload and notify');
+  await captureWhenVisible(page, 'Uploading', 'document-upload/uploading');
 });

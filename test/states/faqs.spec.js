@@ -1,4 +1,5 @@
 const { test, expect, captureState, setOffline } = require('../support/e2e');
+const { openTab } = require('../support/e2e/controls');
 const {
   createFaqs,
   openFaqAdmin,
@@ -26,7 +27,7 @@ test('FAQs', async ({ factories, openPhone }) => {
     await factories.createStudyWithParticipant();
   await createFaqs(coordinator, study, FAQ_ROWS);
   const page = await openPhone({ user: participant });
-  await page.getByRole('tab', { name: 'FAQs' }).click();
+  await openTab(page, 'FAQs');
   await page.getByRole('button', { name: FAQ_ROWS[0][1] }).click();
   await captureState(page, 'faqs/content');
 

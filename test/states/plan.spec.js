@@ -9,6 +9,7 @@ const {
   setOffline,
   stubRoute,
 } = require('../support/e2e');
+const { openTab } = require('../support/e2e/controls');
 const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const STUDY = {
@@ -108,7 +109,7 @@ test('Plan, Visit Detail and Notifications with visits', async ({
   );
   await pressButton(page, 'Back');
 
-  await page.getByRole('tab', { name: /Notifications/ }).click();
+  await openTab(page, /Notifications/);
   await captureWhenVisible(page, 'Visit moved', 'notifications/content');
   await pressButton(page, /Visit cancelled/);
   await captureWhenVisible(page, 'This visit is cancelled', 'visit/cancelled');
@@ -116,7 +117,7 @@ test('Plan, Visit Detail and Notifications with visits', async ({
   await setOffline(page, true);
   await relaunchApp(page);
   await captureWhenVisible(page, /Offline/, 'plan/offline');
-  await page.getByRole('tab', { name: /Notifications/ }).click();
+  await openTab(page, /Notifications/);
   await captureWhenVisible(page, 'Visit moved', 'notifications/offline');
   await pressButton(page, /Visit moved/);
   await captureWhenVisible(page, 'Can you come?', 'visit/offline');
@@ -208,7 +209,7 @@ test('the recovery screen after a render error', async ({
     beforeLaunch: newPage => stubRoute(newPage, 'GET /faqs', { items: [null] }),
   });
 
-  await page.getByRole('tab', { name: 'FAQs' }).click();
+  await openTab(page, 'FAQs');
 
   await captureWhenVisible(
     page,

@@ -1,5 +1,6 @@
-const { randomUUID } = require('crypto');
+const { randomUUID } = require('node:crypto');
 
+const { PROTOCOL_TEMPLATES } = require('../support/data/protocol');
 const {
   test,
   captureState,
@@ -8,17 +9,15 @@ const {
   holdRoute,
   setOffline,
 } = require('../support/e2e');
-const { getButton } = require('../support/e2e/account');
 const {
   chooseMenuAction,
-  enterStart,
-  openStudy,
-} = require('../support/e2e/coordinatorPages');
+  clickButton,
+  goBack,
+  openTab,
+} = require('../support/e2e/controls');
+const { enterStart, openStudy } = require('../support/e2e/coordinatorPages');
 const { getProtocolDate, proposeSchedule } = require('../support/e2e/protocol');
 const { captureWhenVisible } = require('../support/states/captureWhenVisible');
-const { PROTOCOL_TEMPLATES } = require('../support/protocol');
-
-const goBack = page => getButton(page, 'Back').click();
 
 test('the protocol schedule and booking from it', async ({
   factories,
@@ -38,16 +37,16 @@ test('the protocol schedule and booking from it', async ({
     });
   }
   await captureWhenVisible(page, 'Week 2', 'protocol/content');
-  await getButton(page, /^Week 2,/).click();
+  await clickButton(page, /^Week 2,/);
   await captureWhenVisible(page, 'Days from baseline', 'protocol/editor');
   await goBack(page);
   await goBack(page);
 
-  await page.getByRole('tab', { name: 'Participants' }).click();
+  await openTab(page, 'Participants');
   await page.getByRole('button', { name: participant.displayName }).click();
   await proposeSchedule(page, getProtocolDate(-18));
   await captureWhenVisible(page, 'In the past', 'protocol/proposal');
-  await getButton(page, /^Week 2,/).click();
+  await clickButton(page, /^Week 2,/);
   await enterStart(page, { date: getProtocolDate(5) });
   await captureWhenVisible(
     page,
@@ -97,9 +96,9 @@ test('action items and the audit trail', async ({ factories, openPhone }) => {
   await captureWhenVisible(page, 'Scanner repair', 'history/content');
   await goBack(page);
 
-  await getButton(page, /asked to move, P-001/).click();
+  await clickButton(page, /asked to move, P-001/);
   await captureWhenVisible(page, 'Choose a new time', 'action-items/request');
-  await getButton(page, 'Keep the current time').click();
+  await clickButton(page, 'Keep the current time');
   await captureWhenVisible(
     page,
     'Message to the participant',
@@ -119,8 +118,8 @@ test('the team', async ({ factories, openPhone }) => {
 
   await chooseMenuAction(page, 'Team');
   await captureWhenVisible(page, 'sam.reed@example.org', 'team/content');
-  await getButton(page, 'Invite a colleague').click();
-  await getButton(page, 'Send invitation').click();
+  await clickButton(page, 'Invite a colleague');
+  await clickButton(page, 'Send invitation');
   await setOffline(page, true);
   await captureWhenVisible(
     page,
@@ -141,11 +140,7 @@ const STUDY_PAGES = [
     'GET /audit-events',
     page => chooseMenuAction(page, 'Audit trail'),
   ],
-  [
-    'faq-admin',
-    'GET /faqs',
-    page => page.getByRole('tab', { name: 'FAQs' }).click(),
-  ],
+  ['faq-admin', 'GET /faqs', page => openTab(page, 'FAQs')],
 ];
 
 STUDY_PAGES.forEach(([area, endpoint, openPage]) => {

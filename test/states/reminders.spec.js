@@ -8,55 +8,70 @@ const {
   setOffline,
   test,
 } = require('../support/e2e');
-const { getButton, getText } = require('../support/e2e/account');
-const { toggleSwitch } = require('../support/e2e/deviceSync');
+const { clickButton, toggleSwitch } = require('../support/e2e/controls');
+const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const setPermissions = async (page, permissions) => {
   await callPlatform(page, 'notifications.setPermissions', permissions);
   await reopenApp(page);
 };
 
-const captureWithText = async (page, text, stateName) => {
-  await expect(getText(page, text)).toBeVisible();
-  await captureState(page, `reminders/${stateName}`);
-};
-
 test('opt-in card and its warnings', async ({ factories, openPhone }) => {
   const { participant } = await factories.createStudyWithParticipant();
   await factories.createVisit(participant);
   const page = await openPhone({ user: participant });
-  await captureWithText(page, 'Get reminders on this phone?', 'opt-in');
+  await captureWhenVisible(
+    page,
+    'Get reminders on this phone?',
+    'reminders/opt-in',
+  );
 
   await setPermissions(page, { isGrantedOnRequest: false });
   const restoreRoute = await failRoute(page, 'PATCH /me');
-  await getButton(page, 'Turn on').click();
+  await clickButton(page, 'Turn on');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'reminders/opt-in-failed');
 
   await restoreRoute();
-  await getButton(page, 'Turn on').click();
-  await captureWithText(page, 'Notifications are blocked', 'plan-blocked');
+  await clickButton(page, 'Turn on');
+  await captureWhenVisible(
+    page,
+    'Notifications are blocked',
+    'reminders/plan-blocked',
+  );
 
   await setPermissions(page, { isGranted: true, canScheduleExact: false });
-  await captureWithText(page, 'Reminders may be late', 'plan-inexact');
+  await captureWhenVisible(
+    page,
+    'Reminders may be late',
+    'reminders/plan-inexact',
+  );
 });
 
 test('settings section', async ({ factories, openPhone }) => {
   const { participant } = await factories.createStudyWithParticipant();
   const page = await openPhone({ user: participant });
-  await getButton(page, 'Settings').click();
-  await captureWithText(
+  await clickButton(page, 'Settings');
+  await captureWhenVisible(
     page,
     'changes appear only inside the app',
-    'settings-off',
+    'reminders/settings-off',
   );
 
   await setPermissions(page, { isGrantedOnRequest: false });
   await toggleSwitch(page, 'Push notifications');
-  await captureWithText(page, 'Notifications are blocked', 'settings-blocked');
+  await captureWhenVisible(
+    page,
+    'Notifications are blocked',
+    'reminders/settings-blocked',
+  );
 
   await setPermissions(page, { isGranted: true, canScheduleExact: false });
-  await captureWithText(page, 'Reminders may be late', 'settings-inexact');
+  await captureWhenVisible(
+    page,
+    'Reminders may be late',
+    'reminders/settings-inexact',
+  );
 
   await setPermissions(page, { canScheduleExact: true });
   await setOffline(page, true);
@@ -85,11 +100,19 @@ test('due reminder and another account’s notification', async ({
   await expect(page.getByText('Week 4 blood tests')).toBeVisible();
 
   await page.clock.fastForward('31:00');
-  await captureWithText(page, 'Reminder · Week 4 blood tests', 'due');
+  await captureWhenVisible(
+    page,
+    'Reminder · Week 4 blood tests',
+    'reminders/due',
+  );
 
-  await getButton(page, 'Got it').click();
+  await clickButton(page, 'Got it');
   await callPlatform(page, 'notifications.press', {
     data: { userId: 'another-account' },
   });
-  await captureWithText(page, 'is for another account', 'other-account');
+  await captureWhenVisible(
+    page,
+    'is for another account',
+    'reminders/other-account',
+  );
 });

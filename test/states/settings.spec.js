@@ -1,20 +1,21 @@
 const { test, expect, captureState, setOffline } = require('../support/e2e');
+const { openSetting } = require('../support/e2e/account');
 const {
-  getButton,
+  clickButton,
   getText,
-  openSetting,
+  goBack,
   submitForm,
-} = require('../support/e2e/account');
+} = require('../support/e2e/controls');
 
 const captureDialog = async (page, buttonName, stateName) => {
-  await getButton(page, buttonName).click();
+  await clickButton(page, buttonName);
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState(page, stateName);
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
 };
 
 const capturePage = async (page, buttonName, heading, stateName) => {
-  await getButton(page, buttonName).click();
+  await clickButton(page, buttonName);
   await expect(page.getByRole('heading', { name: heading })).toBeVisible();
   await captureState(page, stateName);
 };
@@ -41,9 +42,9 @@ test.describe('participant', () => {
   });
 
   test('Your data and Licences', async () => {
-    await getButton(page, 'Settings').click();
+    await clickButton(page, 'Settings');
     await capturePage(page, /^Your data/, 'On this phone', 'settings/privacy');
-    await getButton(page, 'Back').click();
+    await goBack(page);
     await capturePage(page, 'Licences', 'Licences', 'settings/licences');
     await captureDialog(page, /^Manrope/, 'settings/licence-text');
   });
@@ -64,7 +65,7 @@ test.describe('participant', () => {
   });
 
   test('Delete account', async () => {
-    await getButton(page, 'Settings').click();
+    await clickButton(page, 'Settings');
     await capturePage(
       page,
       'Delete account',
@@ -86,8 +87,8 @@ test('coordinator with a long name', async ({ factories, openPhone }) => {
   const page = await openPhone({ user });
   await capturePage(page, 'Settings', 'Settings', 'settings/coordinator');
 
-  await getButton(page, 'Sign out of other devices').click();
-  await getButton(page, 'Sign them out').click();
+  await clickButton(page, 'Sign out of other devices');
+  await clickButton(page, 'Sign them out');
   await expect(page.getByRole('status')).toBeVisible();
   await captureState(page, 'settings/toast');
 

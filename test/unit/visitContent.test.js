@@ -2,7 +2,7 @@ import {
   getVisitChanges,
   isNotifyingChange,
   mergeVisitContent,
-} from '../../src/utils/visitContent';
+} from '../../src/utils/visits/visitContent';
 
 const FAST = { id: 'a', text: 'Fast', remindOffsetMin: 480 };
 const BRING = { id: 'b', text: 'Bring tablets', remindOffsetMin: 90 };

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActionItems } from '../../hooks/useActionItems';
+import { useActionItems } from '../../hooks/actionItems/useActionItems';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useStudy } from '../../hooks/useStudies';
 import { CardGroup, Notice, SectionHeader } from '../common';
 import ActionItemRow from './ActionItemRow';
 import ActionItemSheet from './ActionItemSheet';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActionItemText } from '../../hooks/actionItems/useActionItemText';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useActionItemText } from '../../hooks/useActionItemText';
 import { IconButton, ListRow } from '../common';
 
 const TILES_BY_KIND = {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActionItemActions } from '../../hooks/useActionItemActions';
-import { useActionItemText } from '../../hooks/useActionItemText';
-import { useDeclineRescheduleRequest } from '../../hooks/useActionItems';
+import { useActionItemActions } from '../../hooks/actionItems/useActionItemActions';
+import { useDeclineRescheduleRequest } from '../../hooks/actionItems/useActionItems';
+import { useActionItemText } from '../../hooks/actionItems/useActionItemText';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { ActionSheet, ReasonDialog, useToast } from '../common';
 

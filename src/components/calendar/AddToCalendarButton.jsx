@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCalendarSync } from '../../hooks/useCalendarSync';
+import { useCalendarSync } from '../../hooks/sync/useCalendarSync';
 import { Button, useToast } from '../common';
 import ChooseCalendarDialog from './ChooseCalendarDialog';
 

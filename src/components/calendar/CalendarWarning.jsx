@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCalendarSync } from '../../hooks/useCalendarSync';
+import { useCalendarSync } from '../../hooks/sync/useCalendarSync';
 import { useNow } from '../../hooks/useNow';
-import { useOwnVisits } from '../../hooks/useOwnVisits';
-import { hasVisitEnded } from '../../utils/visits';
+import { useOwnVisits } from '../../hooks/visits/useOwnVisits';
+import { hasVisitEnded } from '../../utils/visits/visits';
 import { Notice } from '../common';
 
 /** Warns on Plan when calendar events that the participant relies on cannot be updated. */

@@ -9,7 +9,7 @@ import {
   getDetailLines,
 } from '../../services/calendar/eventContent';
 import { radii, spacing, useTheme } from '../../theme';
-import { isVisitUpcoming } from '../../utils/visits';
+import { isVisitUpcoming } from '../../utils/visits/visits';
 import { Card, IconText, SectionHeader, Stack, Text } from '../common';
 
 /** Shows what other people who see the calendar can read about the next visit. */

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useVerifyPassword } from '../../hooks/account/useAccountSecurity';
 import { useDiaryLock } from '../../hooks/diary/useDiary';
-import { useVerifyPassword } from '../../hooks/useAccountSecurity';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button, Dialog, FormTextField } from '../common';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useActiveEnrolments } from '../../hooks/useMe';
+import { useActiveEnrolments } from '../../hooks/account/useMe';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme';
 import { Notice, TextAction } from '../common';

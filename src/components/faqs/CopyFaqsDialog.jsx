@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCopyFaqs } from '../../hooks/useFaqs';
-import { useStudies } from '../../hooks/useStudies';
+import { useCopyFaqs } from '../../hooks/studies/useFaqs';
+import { useStudies } from '../../hooks/studies/useStudies';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { CardGroup, Dialog, ListRow, Notice, useToast } from '../common';
 import QueryView from '../query/QueryView';

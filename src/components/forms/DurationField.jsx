@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { MAX_DURATION_MIN } from '../../utils/visitContent';
+import { MAX_DURATION_MIN } from '../../utils/visits/visitContent';
 import { Button, Dialog, Field, FormField, PickerButton } from '../common';
 import DurationInput from './DurationInput';
 

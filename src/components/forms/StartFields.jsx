@@ -5,7 +5,7 @@ import { toEpochMs } from '../../utils/timeZones';
 import {
   createStartFromWallClock,
   listStartInstants,
-} from '../../utils/visitStart';
+} from '../../utils/visits/visitStart';
 import {
   CardGroup,
   Columns,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { getReminderTime } from '../../utils/visits';
+import { getReminderTime } from '../../utils/visits/visits';
 import { Notice } from '../common';
 
 const ReminderPreview = ({ offsetMin, startsAt, timeZone }) => {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSeveralStudies } from '../../hooks/studies/useStudyLabel';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHasSeveralStudies } from '../../hooks/useStudyLabel';
 import { radii, spacing, useTheme } from '../../theme';
 import {
   getNotificationText,

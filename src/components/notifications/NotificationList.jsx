@@ -11,7 +11,7 @@ import {
   useUnreadCount,
 } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
-import { useOwnVisits } from '../../hooks/useOwnVisits';
+import { useOwnVisits } from '../../hooks/visits/useOwnVisits';
 import { createSectionRows, getRowType } from '../../utils/listSections';
 import { EmptyState, SectionHeader } from '../common';
 import QueryList from '../query/QueryList';

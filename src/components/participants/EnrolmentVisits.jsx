@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { hasUsableData } from '../../utils/queryState';
-import { hasVisitEnded } from '../../utils/visits';
+import { hasVisitEnded } from '../../utils/visits/visits';
 import { Button, CardGroup, SectionHeader, Text } from '../common';
 import QueryPlaceholder from '../query/QueryPlaceholder';
 import VisitRow from '../studies/VisitRow';

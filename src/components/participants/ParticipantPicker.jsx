@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEnrolments } from '../../hooks/useEnrolments';
+import { useEnrolments } from '../../hooks/studies/useEnrolments';
 import {
   Button,
   Dialog,

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateEnrolment } from '../../hooks/useEnrolments';
+import { useUpdateEnrolment } from '../../hooks/studies/useEnrolments';
 import { setFormErrors } from '../../utils/errorMessages';
 import { Dialog, useToast } from '../common';
 import PhoneField from '../forms/PhoneField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReissueCode } from '../../hooks/useEnrolments';
+import { useReissueCode } from '../../hooks/studies/useEnrolments';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button, Dialog, Notice, useToast } from '../common';
 import SendSmsSwitch from './SendSmsSwitch';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { CardGroup, Notice, SwitchRow } from '../common';
 
 /** The choice to text a code, or a note if the server has no SMS gateway. */

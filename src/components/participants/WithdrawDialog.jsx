@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWithdrawEnrolment } from '../../hooks/useEnrolments';
+import { useWithdrawEnrolment } from '../../hooks/studies/useEnrolments';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { ReasonDialog, useToast } from '../common';
 

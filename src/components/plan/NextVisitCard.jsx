@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSeveralStudies } from '../../hooks/studies/useStudyLabel';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHasSeveralStudies } from '../../hooks/useStudyLabel';
 import { spacing } from '../../theme';
-import { getDueInstructions, hasVisitStarted } from '../../utils/visits';
+import { getDueInstructions, hasVisitStarted } from '../../utils/visits/visits';
 import {
   HeroCard,
   HeroPanel,

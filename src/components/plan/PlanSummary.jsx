@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useActiveEnrolments } from '../../hooks/useMe';
-import { getStudyProgress } from '../../utils/plan';
+import { useActiveEnrolments } from '../../hooks/account/useMe';
+import { getStudyProgress } from '../../utils/visits/plan';
 import { EmptyState, Notice } from '../common';
 import NextVisitCard from './NextVisitCard';
 import ProgressCard from './ProgressCard';

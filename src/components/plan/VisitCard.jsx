@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasSeveralStudies } from '../../hooks/studies/useStudyLabel';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHasSeveralStudies } from '../../hooks/useStudyLabel';
 import { spacing } from '../../theme';
-import { getDueInstructions, isVisitUpcoming } from '../../utils/visits';
+import { getDueInstructions, isVisitUpcoming } from '../../utils/visits/visits';
 import { Card, Icon, Notice, Text, useIsCompact } from '../common';
 import VisitStatusChip from '../visits/VisitStatusChip';
 import DateTile from './DateTile';

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { validateStart } from '../../utils/visitStart';
+import { validateStart } from '../../utils/visits/visitStart';
 import { Button, CardGroup, Dialog, FormField, SwitchRow } from '../common';
 import StartFields from '../forms/StartFields';
 import ProtocolWindow from '../visitEditor/ProtocolWindow';

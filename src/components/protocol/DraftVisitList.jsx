@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { isDraftInPast, listDraftFlags } from '../../utils/scheduleDraft';
+import {
+  isDraftInPast,
+  listDraftFlags,
+} from '../../utils/visits/scheduleDraft';
 import {
   CardGroup,
   ListRow,

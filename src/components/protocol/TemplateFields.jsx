@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { createDayCountRules } from '../../utils/templateForm';
 import { createTextRules } from '../../utils/textRules';
+import { createDayCountRules } from '../../utils/visits/templateForm';
 import {
   Columns,
   FilterPills,

@@ -1,7 +1,7 @@
 import { useAccount } from '../../contexts/AccountContext';
-import { useDeviceSync } from '../../hooks/useDeviceSync';
-import { useDueReminders } from '../../hooks/useDueReminders';
-import { useNotificationPresses } from '../../hooks/useNotificationPresses';
+import { useDeviceSync } from '../../hooks/sync/useDeviceSync';
+import { useDueReminders } from '../../hooks/sync/useDueReminders';
+import { useNotificationPresses } from '../../hooks/sync/useNotificationPresses';
 import DueReminderBanner from './DueReminderBanner';
 
 const ParticipantSync = () => {

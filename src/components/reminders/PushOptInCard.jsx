@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
-import { usePreference } from '../../hooks/usePreference';
+import { useMe } from '../../hooks/account/useMe';
 import {
   OPT_IN_ANSWERED_PREFERENCE,
   usePushProblem,
   useSavePushSettings,
-} from '../../hooks/usePushSettings';
+} from '../../hooks/sync/usePushSettings';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePreference } from '../../hooks/usePreference';
 import { getErrorMessage } from '../../utils/errorMessages';
 import {
   Button,

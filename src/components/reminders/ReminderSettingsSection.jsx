@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import {
   usePushProblem,
   useSavePushSettings,
-} from '../../hooks/usePushSettings';
+} from '../../hooks/sync/usePushSettings';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../utils/errorMessages';
 import {
   CardGroup,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRevokeOtherSessions } from '../../hooks/useAccountSecurity';
+import { useRevokeOtherSessions } from '../../hooks/account/useAccountSecurity';
+import { useMe } from '../../hooks/account/useMe';
+import { useSession } from '../../hooks/account/useSession';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
-import { useSession } from '../../hooks/useSession';
 import {
   CardGroup,
   ListRow,

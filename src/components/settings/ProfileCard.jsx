@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useMe, useUpdateMe } from '../../hooks/account/useMe';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe, useUpdateMe } from '../../hooks/useMe';
 import { NameField } from '../auth/AccountFields';
 import FormSubmit from '../auth/FormSubmit';
 import { Avatar, Dialog, ListCard, useHasLargeText, useToast } from '../common';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveEnrolments, useMe } from '../../hooks/account/useMe';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useActiveEnrolments, useMe } from '../../hooks/useMe';
 import { CardGroup, ListRow, SectionHeader } from '../common';
 
 const StudiesSection = () => {

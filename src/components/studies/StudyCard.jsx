@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStudySummary } from '../../hooks/studies/useStudies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useStudySummary } from '../../hooks/useStudies';
 import { spacing } from '../../theme';
 import { HeroCard, HeroPanel, Icon, IconText, Text } from '../common';
 

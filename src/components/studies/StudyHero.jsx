@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActionItems } from '../../hooks/useActionItems';
+import { useActionItems } from '../../hooks/actionItems/useActionItems';
+import { useStudySummary } from '../../hooks/studies/useStudies';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStudySummary } from '../../hooks/useStudies';
 import { spacing } from '../../theme';
 import { HeroCard, HeroPanel, Text, useHasLargeText } from '../common';
 

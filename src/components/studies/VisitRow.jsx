@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getVisitDisplayStatus, isVisitUpcoming } from '../../utils/visits';
+import {
+  getVisitDisplayStatus,
+  isVisitUpcoming,
+} from '../../utils/visits/visits';
 import { IconText, ListRow } from '../common';
 import VisitStatusChip from '../visits/VisitStatusChip';
 import { REPLY_APPEARANCES } from './replyAppearances';

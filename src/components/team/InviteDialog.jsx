@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
-import { useCreateInvitation } from '../../hooks/useTeam';
+import { useCreateInvitation } from '../../hooks/studies/useTeam';
 import { setFormErrors } from '../../utils/errorMessages';
 import { EmailField } from '../auth/AccountFields';
 import { Dialog, useToast } from '../common';

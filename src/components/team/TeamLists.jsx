@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '../../hooks/account/useMe';
+import {
+  useDeleteInvitation,
+  useRemoveMember,
+} from '../../hooks/studies/useTeam';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
-import { useDeleteInvitation, useRemoveMember } from '../../hooks/useTeam';
 import { describeCodeExpiry } from '../../utils/enrolments';
 import { Avatar, CardGroup, ListRow, SectionHeader } from '../common';
 import RemoveButton from './RemoveButton';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeFieldValue } from '../../utils/fieldText';
-import { listChangedFields } from '../../utils/visitContent';
+import { listChangedFields } from '../../utils/visits/visitContent';
 import {
   Button,
   CardGroup,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useVisitEditor } from '../../hooks/useVisitEditor';
-import { getFirstName } from '../../utils/visitForm';
+import { useVisitEditor } from '../../hooks/visits/useVisitEditor';
+import { getFirstName } from '../../utils/visits/visitForm';
 import { Notice, Screen } from '../common';
 import SaveFooter from '../forms/SaveFooter';
 import ParticipantCard from '../participants/ParticipantCard';

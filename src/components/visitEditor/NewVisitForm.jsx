@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { useCloseEditor } from '../../hooks/useCloseEditor';
-import { useBookVisit } from '../../hooks/useVisits';
+import { useBookVisit } from '../../hooks/visits/useVisits';
 import { setFormErrors } from '../../utils/errorMessages';
 import {
   createEmptyVisitValues,
   getFirstName,
   toVisitContent,
-} from '../../utils/visitForm';
+} from '../../utils/visits/visitForm';
 import { Screen } from '../common';
 import SaveFooter from '../forms/SaveFooter';
 import ParticipantPicker from '../participants/ParticipantPicker';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { createTextRules } from '../../utils/textRules';
-import { isOutsideWindow } from '../../utils/visitContent';
-import { isReasonRequired } from '../../utils/visitForm';
+import { isOutsideWindow } from '../../utils/visits/visitContent';
+import { isReasonRequired } from '../../utils/visits/visitForm';
 import { FormTextField, IconText, Notice } from '../common';
 
 const REASON_RULES = createTextRules(500);

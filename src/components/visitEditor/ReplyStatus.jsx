@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
-import { isVisitUpcoming } from '../../utils/visits';
+import { isVisitUpcoming } from '../../utils/visits/visits';
 import { IconText, Notice } from '../common';
 import { REPLY_APPEARANCES } from '../studies/replyAppearances';
 

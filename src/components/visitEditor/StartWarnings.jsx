@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useOverlappingVisits } from '../../hooks/useVisits';
+import { useOverlappingVisits } from '../../hooks/visits/useVisits';
 import { toEpochMs } from '../../utils/timeZones';
-import { hasVisitStarted, isVisitOpen } from '../../utils/visits';
+import { hasVisitStarted, isVisitOpen } from '../../utils/visits/visits';
 import { Notice } from '../common';
 
 /** Warns, without blocking the save, of a new start in the past and of overlapping visits. */

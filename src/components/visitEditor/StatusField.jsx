@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasVisitStarted, isVisitOpen } from '../../utils/visits';
+import { hasVisitStarted, isVisitOpen } from '../../utils/visits/visits';
 import { FormSelectField } from '../common';
 
 const OUTCOMES = ['completed', 'missed'];

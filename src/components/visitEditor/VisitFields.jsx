@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../utils/textRules';
-import { validateStart } from '../../utils/visitStart';
+import { validateStart } from '../../utils/visits/visitStart';
 import { Columns, FormField, FormTextField } from '../common';
 import DirectionsField from '../documents/DirectionsField';
 import DurationField from '../forms/DurationField';

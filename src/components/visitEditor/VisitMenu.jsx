@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useVoidVisit } from '../../hooks/useVisits';
+import { useVoidVisit } from '../../hooks/visits/useVisits';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { isVisitOpen } from '../../utils/visits';
+import { isVisitOpen } from '../../utils/visits/visits';
 import { ActionMenu, ReasonDialog } from '../common';
 
 const VoidDialog = ({ visit, name, onVoided, onDismiss }) => {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useInstructionChecklist } from '../../hooks/useInstructionChecklist';
+import { useInstructionChecklist } from '../../hooks/visits/useInstructionChecklist';
 import { spacing } from '../../theme';
-import { getDueInstructions } from '../../utils/visits';
+import { getDueInstructions } from '../../utils/visits/visits';
 import {
   CardGroup,
   CardSection,

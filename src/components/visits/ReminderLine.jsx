@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getReminderTime } from '../../utils/visits';
+import { getReminderTime } from '../../utils/visits/visits';
 import { IconText } from '../common';
 
 // Up to this offset, a weekday names one day only.

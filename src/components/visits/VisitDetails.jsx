@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHasSeveralStudies } from '../../hooks/useStudyLabel';
-import { useMarkVisitSeen } from '../../hooks/useVisitReplies';
-import { hasVisitStarted, isVisitUpcoming } from '../../utils/visits';
+import { useHasSeveralStudies } from '../../hooks/studies/useStudyLabel';
+import { useMarkVisitSeen } from '../../hooks/visits/useVisitReplies';
+import { hasVisitStarted, isVisitUpcoming } from '../../utils/visits/visits';
 import {
   Card,
   CardGroup,

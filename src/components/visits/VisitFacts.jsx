@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { getVisitEnd } from '../../utils/visits';
+import { getVisitEnd } from '../../utils/visits/visits';
 import { CardGroup, ListRow } from '../common';
 
 const VisitFacts = ({ visit }) => {

@@ -6,7 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import {
   useConfirmVisit,
   useRequestReschedule,
-} from '../../hooks/useVisitReplies';
+} from '../../hooks/visits/useVisitReplies';
 import { getErrorMessage } from '../../utils/errorMessages';
 import {
   Button,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getVisitDisplayStatus } from '../../utils/visits';
+import { getVisitDisplayStatus } from '../../utils/visits/visits';
 import { StatusChip } from '../common';
 
 const TONES_BY_STATUS = {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { getDiary } from '../../services/diary/diary';
-import { useActiveEnrolments } from '../useMe';
+import { useActiveEnrolments } from '../account/useMe';
 import { useStoreState } from '../useStoreState';
 
 export const useDiary = () => {

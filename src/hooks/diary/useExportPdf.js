@@ -4,8 +4,8 @@ import { useToast } from '../../components/common';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { exportPdf } from '../../services/diary/exportPdf';
 import { logError } from '../../utils/logError';
+import { useMe } from '../account/useMe';
 import { useFormatters } from '../useFormatters';
-import { useMe } from '../useMe';
 
 /** Returns a function that shares `{entries, range}` as a PDF, or shows a toast. */
 export const useExportPdf = () => {

@@ -6,7 +6,7 @@ import {
 } from '../../utils/diary/shareRange';
 import { useFormatters } from '../useFormatters';
 import { useNow } from '../useNow';
-import { useOwnVisits } from '../useOwnVisits';
+import { useOwnVisits } from '../visits/useOwnVisits';
 import { useDiaryOverview } from './useDiaryQueries';
 
 /** The Share View's dates: a preset's, or a custom range, with no `preset`. */

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { getDocumentCache } from '../../services/documents/documentCache';
 import { logError } from '../../utils/logError';
+import { useSyncContext } from '../sync/useSyncContext';
 import { useStoreState } from '../useStoreState';
-import { useSyncContext } from '../useSyncContext';
 
 export const useDocumentCache = () => getDocumentCache(useSyncContext());
 

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { syncDocuments } from '../../services/documents/syncDocuments';
+import { useMe } from '../account/useMe';
+import { useSyncContext } from '../sync/useSyncContext';
 import { useIsOffline } from '../useIsOffline';
-import { useMe } from '../useMe';
-import { useOwnVisits } from '../useOwnVisits';
-import { useSyncContext } from '../useSyncContext';
+import { useOwnVisits } from '../visits/useOwnVisits';
 import { useOwnDocuments } from './useOwnDocuments';
 
 /** Syncs on launch, after each fetch of the visits, and when the documents or connectivity change. */

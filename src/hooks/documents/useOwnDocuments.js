@@ -5,7 +5,7 @@ import { recordOpening } from '../../services/documents/openings';
 import { getOwnDocumentsQuery } from '../../services/queries/ownDocuments';
 import { sortDocuments } from '../../utils/documents';
 import { omitWithdrawn } from '../../utils/enrolments';
-import { useMe } from '../useMe';
+import { useMe } from '../account/useMe';
 
 /** Returns the query of the participant's documents. `options` go to useQuery. */
 export const useOwnDocuments = options => {

@@ -9,8 +9,8 @@ import {
 import AuthScreen from '../../components/auth/AuthScreen';
 import FormSubmit from '../../components/auth/FormSubmit';
 import { Text } from '../../components/common';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useAuthActions } from '../../hooks/useAuthActions';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useAuthActions } from '../../hooks/account/useAuthActions';
 import { ThemeProvider } from '../../theme';
 
 /** Creates a coordinator account from a colleague's invitation. */

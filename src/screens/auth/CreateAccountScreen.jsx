@@ -8,8 +8,8 @@ import {
 import AuthScreen from '../../components/auth/AuthScreen';
 import FormSubmit from '../../components/auth/FormSubmit';
 import { ListCard } from '../../components/common';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useAuthActions } from '../../hooks/useAuthActions';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useAuthActions } from '../../hooks/account/useAuthActions';
 
 const CreateAccountScreen = ({ navigation }) => {
   const { t } = useTranslation();

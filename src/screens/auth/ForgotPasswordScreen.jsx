@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/auth/AccountFields';
 import AuthScreen from '../../components/auth/AuthScreen';
 import FormSubmit from '../../components/auth/FormSubmit';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useAuthActions } from '../../hooks/useAuthActions';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useAuthActions } from '../../hooks/account/useAuthActions';
 
 const ForgotPasswordScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

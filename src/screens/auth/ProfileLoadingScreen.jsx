@@ -1,6 +1,6 @@
 import { Screen } from '../../components/common';
 import QueryPlaceholder from '../../components/query/QueryPlaceholder';
-import { useMeQuery } from '../../hooks/useMe';
+import { useMeQuery } from '../../hooks/account/useMe';
 
 /** Shown when a stored session has no cached profile. */
 const ProfileLoadingScreen = () => (

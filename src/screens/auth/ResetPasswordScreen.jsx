@@ -7,8 +7,8 @@ import {
 import AuthScreen from '../../components/auth/AuthScreen';
 import FormSubmit from '../../components/auth/FormSubmit';
 import { Button, useToast } from '../../components/common';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useAuthActions } from '../../hooks/useAuthActions';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useAuthActions } from '../../hooks/account/useAuthActions';
 import { useErrorToast } from '../../hooks/useErrorToast';
 
 const ResetPasswordScreen = ({ route }) => {

@@ -6,7 +6,7 @@ import {
   Screen,
   useConfirm,
 } from '../../components/common';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 const StorageErrorScreen = () => {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import {
 import LanguageDialog, {
   getLanguageName,
 } from '../../components/settings/LanguageDialog';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import { radii, spacing } from '../../theme';
 
 const FEATURES = [

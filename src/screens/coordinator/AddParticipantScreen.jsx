@@ -13,7 +13,7 @@ import {
 import PhoneField from '../../components/forms/PhoneField';
 import SaveFooter from '../../components/forms/SaveFooter';
 import SendSmsSwitch from '../../components/participants/SendSmsSwitch';
-import { useCreateEnrolment } from '../../hooks/useEnrolments';
+import { useCreateEnrolment } from '../../hooks/studies/useEnrolments';
 import { getErrorMessage, setFormErrors } from '../../utils/errorMessages';
 import { createTextRules } from '../../utils/textRules';
 

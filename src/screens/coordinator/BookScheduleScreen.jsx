@@ -12,13 +12,13 @@ import ParticipantCard from '../../components/participants/ParticipantCard';
 import DraftVisitList from '../../components/protocol/DraftVisitList';
 import QueryScreen from '../../components/query/QueryScreen';
 import QueryView from '../../components/query/QueryView';
+import { useEnrolment } from '../../hooks/studies/useEnrolments';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
-import { useEnrolment } from '../../hooks/useEnrolments';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useVisitTemplates } from '../../hooks/useProtocol';
-import { useScheduleDraft } from '../../hooks/useScheduleDraft';
-import { useStudy } from '../../hooks/useStudies';
+import { useVisitTemplates } from '../../hooks/visits/useProtocol';
+import { useScheduleDraft } from '../../hooks/visits/useScheduleDraft';
 import { getErrorMessage } from '../../utils/errorMessages';
 
 const BaselineField = ({ schedule, timeZone }) => {

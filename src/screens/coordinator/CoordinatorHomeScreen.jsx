@@ -4,9 +4,9 @@ import { Button, EmptyState, Fab, Screen } from '../../components/common';
 import QueryList from '../../components/query/QueryList';
 import SettingsButton from '../../components/settings/SettingsButton';
 import StudyCard from '../../components/studies/StudyCard';
+import { useMe } from '../../hooks/account/useMe';
+import { useStudies } from '../../hooks/studies/useStudies';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
-import { useStudies } from '../../hooks/useStudies';
 
 const CoordinatorHomeScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -17,8 +17,8 @@ import {
 import CopyFaqsDialog from '../../components/faqs/CopyFaqsDialog';
 import FaqReorderList from '../../components/faqs/FaqReorderList';
 import QueryView from '../../components/query/QueryView';
+import { useReorderFaqs, useStudyFaqs } from '../../hooks/studies/useFaqs';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useReorderFaqs, useStudyFaqs } from '../../hooks/useFaqs';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { groupFaqs } from '../../utils/faqs';

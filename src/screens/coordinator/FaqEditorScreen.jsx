@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FilterPills, FormTextField, Screen } from '../../components/common';
 import DeleteButton from '../../components/forms/DeleteButton';
 import SaveFooter from '../../components/forms/SaveFooter';
+import {
+  useDeleteFaq,
+  useSaveFaq,
+  useStudyFaqs,
+} from '../../hooks/studies/useFaqs';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
-import { useDeleteFaq, useSaveFaq, useStudyFaqs } from '../../hooks/useFaqs';
 import { setFormErrors } from '../../utils/errorMessages';
 import { createTextRules } from '../../utils/textRules';
 

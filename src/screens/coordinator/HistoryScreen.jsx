@@ -4,11 +4,14 @@ import { Button, EmptyState, Screen, Text } from '../../components/common';
 import AuditEventCard from '../../components/history/AuditEventCard';
 import QueryList from '../../components/query/QueryList';
 import QueryScreen from '../../components/query/QueryScreen';
-import { useAuditEvents, useShareAuditTrail } from '../../hooks/useAuditEvents';
+import {
+  useAuditEvents,
+  useShareAuditTrail,
+} from '../../hooks/studies/useAuditEvents';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useStudy } from '../../hooks/useStudies';
 
 const ExportButton = ({ studyId, title }) => {
   const { t } = useTranslation();

@@ -12,12 +12,12 @@ import ReissueDialog from '../../components/participants/ReissueDialog';
 import WithdrawDialog from '../../components/participants/WithdrawDialog';
 import QueryBanner from '../../components/query/QueryBanner';
 import QueryScreen from '../../components/query/QueryScreen';
-import { useEnrolment } from '../../hooks/useEnrolments';
+import { useEnrolment } from '../../hooks/studies/useEnrolments';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useStudy } from '../../hooks/useStudies';
-import { useVisits } from '../../hooks/useVisits';
+import { useVisits } from '../../hooks/visits/useVisits';
 
 const DIALOGS = {
   phone: PhoneDialog,

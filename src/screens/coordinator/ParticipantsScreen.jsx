@@ -12,10 +12,10 @@ import {
 import EnrolmentCard from '../../components/participants/EnrolmentCard';
 import QueryList from '../../components/query/QueryList';
 import QueryScreen from '../../components/query/QueryScreen';
-import { useEnrolments } from '../../hooks/useEnrolments';
+import { useEnrolments } from '../../hooks/studies/useEnrolments';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
-import { useStudy } from '../../hooks/useStudies';
 
 const STATUS_FILTERS = ['all', 'active', 'invited', 'withdrawn'];
 

@@ -11,7 +11,7 @@ import {
 import QueryList from '../../components/query/QueryList';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useVisitTemplates } from '../../hooks/useProtocol';
+import { useVisitTemplates } from '../../hooks/visits/useProtocol';
 
 const TemplateCard = ({ template, onPress }) => {
   const { t } = useTranslation();

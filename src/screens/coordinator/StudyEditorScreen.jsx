@@ -8,13 +8,13 @@ import { Screen } from '../../components/common';
 import SaveFooter from '../../components/forms/SaveFooter';
 import QueryScreen from '../../components/query/QueryScreen';
 import StudyFields from '../../components/studies/StudyFields';
-import { useCloseEditor } from '../../hooks/useCloseEditor';
-import { useLocale } from '../../hooks/useLocale';
 import {
   useCreateStudy,
   useStudy,
   useUpdateStudy,
-} from '../../hooks/useStudies';
+} from '../../hooks/studies/useStudies';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
+import { useLocale } from '../../hooks/useLocale';
 import { setFormErrors } from '../../utils/errorMessages';
 import { toStudyBody, toStudyValues } from '../../utils/studyForm';
 import { getListedTimeZone } from '../../utils/timeZoneSearch';

@@ -14,11 +14,11 @@ import QueryScreen from '../../components/query/QueryScreen';
 import StudyHero from '../../components/studies/StudyHero';
 import StudyMenu from '../../components/studies/StudyMenu';
 import VisitDayGroup from '../../components/studies/VisitDayGroup';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
-import { useStudy } from '../../hooks/useStudies';
-import { useVisits } from '../../hooks/useVisits';
+import { useVisits } from '../../hooks/visits/useVisits';
 import { groupByKey } from '../../utils/collections';
 import { getStartOfDay } from '../../utils/timeZones';
 

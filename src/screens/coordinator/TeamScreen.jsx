@@ -5,10 +5,10 @@ import { Button, Notice, Screen } from '../../components/common';
 import QueryView from '../../components/query/QueryView';
 import InviteDialog from '../../components/team/InviteDialog';
 import TeamLists from '../../components/team/TeamLists';
+import { useMe } from '../../hooks/account/useMe';
+import { useTeam } from '../../hooks/studies/useTeam';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useTeam } from '../../hooks/useTeam';
 
 const TeamScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -6,18 +6,18 @@ import DeleteButton from '../../components/forms/DeleteButton';
 import SaveFooter from '../../components/forms/SaveFooter';
 import TemplateFields from '../../components/protocol/TemplateFields';
 import QueryScreen from '../../components/query/QueryScreen';
+import { useStudy } from '../../hooks/studies/useStudies';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import {
   useDeleteVisitTemplate,
   useSaveVisitTemplate,
-} from '../../hooks/useProtocol';
-import { useStudy } from '../../hooks/useStudies';
+} from '../../hooks/visits/useProtocol';
 import { setFormErrors } from '../../utils/errorMessages';
 import {
   createTemplateFormValues,
   toTemplateFields,
   toTemplateFormValues,
-} from '../../utils/templateForm';
+} from '../../utils/visits/templateForm';
 
 const SERVER_FIELD_NAMES = ['title', 'location', 'directionsDocId'];
 

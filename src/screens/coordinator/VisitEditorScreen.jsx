@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import QueryScreen from '../../components/query/QueryScreen';
 import ExistingVisitForm from '../../components/visitEditor/ExistingVisitForm';
 import NewVisitForm from '../../components/visitEditor/NewVisitForm';
-import { useEnrolment } from '../../hooks/useEnrolments';
-import { useStudy } from '../../hooks/useStudies';
-import { useVisitForEditing } from '../../hooks/useVisits';
+import { useEnrolment } from '../../hooks/studies/useEnrolments';
+import { useStudy } from '../../hooks/studies/useStudies';
+import { useVisitForEditing } from '../../hooks/visits/useVisits';
 
 const ExistingVisit = ({ visitId, title, timeZone }) => (
   <QueryScreen query={useVisitForEditing(visitId)} title={title}>

@@ -14,9 +14,9 @@ import {
   SwitchRow,
 } from '../../components/common';
 import QueryBanner from '../../components/query/QueryBanner';
-import { useCalendarSync } from '../../hooks/useCalendarSync';
+import { useCalendarSync } from '../../hooks/sync/useCalendarSync';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useOwnVisits } from '../../hooks/useOwnVisits';
+import { useOwnVisits } from '../../hooks/visits/useOwnVisits';
 
 const CalendarField = ({ calendarSync }) => {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import DocumentCard from '../../components/documents/DocumentCard';
 import SaveAllButton from '../../components/documents/SaveAllButton';
 import QueryList from '../../components/query/QueryList';
 import SettingsButton from '../../components/settings/SettingsButton';
+import { useActiveEnrolments } from '../../hooks/account/useMe';
 import { useDocumentCopies } from '../../hooks/documents/useDocumentCache';
 import { useOwnDocuments } from '../../hooks/documents/useOwnDocuments';
-import { useActiveEnrolments } from '../../hooks/useMe';
-import { useStudyLabel } from '../../hooks/useStudyLabel';
+import { useStudyLabel } from '../../hooks/studies/useStudyLabel';
 import { isCopyCurrent } from '../../utils/documents';
 
 const DocumentsScreen = ({ navigation }) => {

@@ -14,10 +14,10 @@ import {
 } from '../../components/common';
 import QueryView from '../../components/query/QueryView';
 import SettingsButton from '../../components/settings/SettingsButton';
-import { useOwnFaqs } from '../../hooks/useFaqs';
-import { useActiveEnrolments } from '../../hooks/useMe';
+import { useActiveEnrolments } from '../../hooks/account/useMe';
+import { useOwnFaqs } from '../../hooks/studies/useFaqs';
+import { useStudyLabel } from '../../hooks/studies/useStudyLabel';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useStudyLabel } from '../../hooks/useStudyLabel';
 import { groupFaqs, searchFaqs } from '../../utils/faqs';
 
 const FaqGroup = ({ group }) => {

@@ -4,8 +4,8 @@ import AuthScreen from '../../components/auth/AuthScreen';
 import CodeRedemptionForm from '../../components/auth/CodeRedemptionForm';
 import { useToast } from '../../components/common';
 import SettingsButton from '../../components/settings/SettingsButton';
-import { useRedeemEnrolmentCode } from '../../hooks/useCodeRedemption';
-import { useActiveEnrolments, useMe } from '../../hooks/useMe';
+import { useRedeemEnrolmentCode } from '../../hooks/account/useCodeRedemption';
+import { useActiveEnrolments, useMe } from '../../hooks/account/useMe';
 
 const JoinStudyScreen = ({ navigation }) => {
   const { t } = useTranslation();

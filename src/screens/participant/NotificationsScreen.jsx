@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen, SegmentedControl } from '../../components/common';
 import NotificationList from '../../components/notifications/NotificationList';
 import SettingsButton from '../../components/settings/SettingsButton';
+import { useStudyLabel } from '../../hooks/studies/useStudyLabel';
 import { useUnreadCount } from '../../hooks/useNotifications';
-import { useStudyLabel } from '../../hooks/useStudyLabel';
 
 const NotificationsScreen = () => {
   const { t } = useTranslation();

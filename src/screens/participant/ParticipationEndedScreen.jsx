@@ -7,7 +7,7 @@ import {
   Screen,
 } from '../../components/common';
 import SettingsButton from '../../components/settings/SettingsButton';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { formatPhone } from '../../utils/phones';
 

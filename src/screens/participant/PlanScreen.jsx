@@ -8,11 +8,11 @@ import VisitCard from '../../components/plan/VisitCard';
 import QueryList from '../../components/query/QueryList';
 import PushOptInCard from '../../components/reminders/PushOptInCard';
 import SettingsButton from '../../components/settings/SettingsButton';
+import { useStudyLabel } from '../../hooks/studies/useStudyLabel';
 import { useNow } from '../../hooks/useNow';
-import { useOwnVisits } from '../../hooks/useOwnVisits';
-import { useStudyLabel } from '../../hooks/useStudyLabel';
+import { useOwnVisits } from '../../hooks/visits/useOwnVisits';
 import { createSectionRows, getRowType } from '../../utils/listSections';
-import { groupPlanVisits } from '../../utils/plan';
+import { groupPlanVisits } from '../../utils/visits/plan';
 
 const PlanScreen = ({ navigation }) => {
   const { t } = useTranslation();

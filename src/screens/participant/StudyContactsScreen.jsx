@@ -9,7 +9,7 @@ import {
 } from '../../components/common';
 import StudyContactList from '../../components/contacts/StudyContactList';
 import QueryBanner from '../../components/query/QueryBanner';
-import { useActiveEnrolments, useMeQuery } from '../../hooks/useMe';
+import { useActiveEnrolments, useMeQuery } from '../../hooks/account/useMe';
 
 const StudyContactsScreen = ({ navigation }) => {
   const { t } = useTranslation();

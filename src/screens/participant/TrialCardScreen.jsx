@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, Text } from '../../components/common';
 import TrialCard from '../../components/contacts/TrialCard';
-import { useActiveEnrolments, useMe } from '../../hooks/useMe';
+import { useActiveEnrolments, useMe } from '../../hooks/account/useMe';
 
 const TrialCardScreen = () => {
   const { t } = useTranslation();

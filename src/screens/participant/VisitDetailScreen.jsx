@@ -6,9 +6,9 @@ import OpenDirectionsButton from '../../components/documents/OpenDirectionsButto
 import QueryView from '../../components/query/QueryView';
 import VisitDetails from '../../components/visits/VisitDetails';
 import { useNow } from '../../hooks/useNow';
-import { useOwnVisits } from '../../hooks/useOwnVisits';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { isVisitUpcoming } from '../../utils/visits';
+import { useOwnVisits } from '../../hooks/visits/useOwnVisits';
+import { isVisitUpcoming } from '../../utils/visits/visits';
 
 const VisitDetailScreen = ({ route }) => {
   const { t } = useTranslation();

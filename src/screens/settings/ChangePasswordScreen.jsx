@@ -6,8 +6,8 @@ import {
 } from '../../components/auth/AccountFields';
 import FormSubmit from '../../components/auth/FormSubmit';
 import { Notice, OfflineBanner, Screen } from '../../components/common';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useChangePassword } from '../../hooks/useAccountSecurity';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useChangePassword } from '../../hooks/account/useAccountSecurity';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useIsOffline } from '../../hooks/useIsOffline';
 

@@ -11,10 +11,10 @@ import {
   Screen,
 } from '../../components/common';
 import FactSection from '../../components/settings/FactSection';
-import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useMe } from '../../hooks/account/useMe';
+import { useSession } from '../../hooks/account/useSession';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMe } from '../../hooks/useMe';
-import { useSession } from '../../hooks/useSession';
 
 const FACTS_BY_ROLE = {
   participant: {

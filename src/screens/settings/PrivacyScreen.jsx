@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
 import FactSection from '../../components/settings/FactSection';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 
 const TONE_BY_SECTION = {
   phone: 'primary',

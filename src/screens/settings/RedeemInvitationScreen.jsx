@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import AuthScreen from '../../components/auth/AuthScreen';
 import CodeRedemptionForm from '../../components/auth/CodeRedemptionForm';
 import { useToast } from '../../components/common';
-import { useRedeemInvitationCode } from '../../hooks/useCodeRedemption';
-import { useMe } from '../../hooks/useMe';
+import { useRedeemInvitationCode } from '../../hooks/account/useCodeRedemption';
+import { useMe } from '../../hooks/account/useMe';
 
 /** Adds the signed-in coordinator to the team that invited them. */
 const RedeemInvitationScreen = ({ navigation }) => {

@@ -8,8 +8,8 @@ import AccountSection from '../../components/settings/AccountSection';
 import AppSection from '../../components/settings/AppSection';
 import ProfileCard from '../../components/settings/ProfileCard';
 import StudiesSection from '../../components/settings/StudiesSection';
+import { useActiveEnrolments, useMe } from '../../hooks/account/useMe';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useActiveEnrolments, useMe } from '../../hooks/useMe';
 
 const SettingsScreen = () => {
   const { t } = useTranslation();

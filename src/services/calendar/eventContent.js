@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import { toEpochMs } from '../../utils/timeZones';
-import { getVisitEnd } from '../../utils/visits';
+import { getVisitEnd } from '../../utils/visits/visits';
 
 const MARKER_PATTERN = /\[trialside:([\w-]+):([\w-]+)\]/;
 

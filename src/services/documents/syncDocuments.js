@@ -1,7 +1,7 @@
 import { isCopyCurrent } from '../../utils/documents';
 import { omitWithdrawn } from '../../utils/enrolments';
 import { logError } from '../../utils/logError';
-import { isVisitUpcoming } from '../../utils/visits';
+import { isVisitUpcoming } from '../../utils/visits/visits';
 import { getOwnDocumentsQuery } from '../queries/ownDocuments';
 import { readSyncInputs } from '../sync/syncInputs';
 import { getDocumentCache } from './documentCache';

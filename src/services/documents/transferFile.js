@@ -1,6 +1,6 @@
 import { getDocumentFilePath } from '../../api/documents';
 import { downloadResource } from '../downloadResource';
-import { invalidateResources } from '../queryClient';
+import { invalidateResources } from '../queries/queryClient';
 
 // The document was removed, or has a newer version, since the list was fetched.
 const STALE_LIST_STATUSES = [404, 409];

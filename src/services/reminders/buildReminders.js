@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import { formatVisitTime } from '../../utils/notificationText';
-import { getVisitReminders, isVisitUpcoming } from '../../utils/visits';
+import { getVisitReminders, isVisitUpcoming } from '../../utils/visits/visits';
 
 const getReminderText = (visit, instruction, { formatters, showDetails }) => {
   const t = i18n.getFixedT(formatters.language, null, 'reminders.system');

@@ -1,31 +1,16 @@
 const { expect } = require('@playwright/test');
 
-// Earlier screens of a stack stay in the DOM, hidden.
-const getField = (page, label) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
-const getText = (page, text) => page.getByText(text).filter({ visible: true });
-
-/** Fills each field of `valueByLabel`, then presses `submitLabel`. */
-const submitForm = async (page, valueByLabel, submitLabel) => {
-  for (const [label, value] of Object.entries(valueByLabel)) {
-    await getField(page, label).fill(value);
-  }
-  await getButton(page, submitLabel).click();
-};
+const { clickButton, submitForm } = require('./controls');
 
 /** Signs in from Welcome. */
 const signIn = async (page, { email, password }) => {
-  await getButton(page, 'Sign in').click();
+  await clickButton(page, 'Sign in');
   await submitForm(page, { Email: email, Password: password }, 'Sign in');
 };
 
 const openSetting = async (page, name) => {
-  await getButton(page, 'Settings').click();
-  await getButton(page, name).click();
+  await clickButton(page, 'Settings');
+  await clickButton(page, name);
 };
 
 const expireEnrolmentCode = (factories, { id }) =>
@@ -46,11 +31,7 @@ const readMailedCode = async (factories, email) => {
 
 module.exports = {
   expireEnrolmentCode,
-  getButton,
-  getField,
-  getText,
   openSetting,
   readMailedCode,
   signIn,
-  submitForm,
 };

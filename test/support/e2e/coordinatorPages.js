@@ -1,7 +1,14 @@
 /** Drives the coordinator's screens. Dates and times are the study's wall clock. */
 const { expect } = require('@playwright/test');
 
-const { getButton, getField } = require('./account');
+const {
+  chooseMenuAction,
+  clickButton,
+  getButton,
+  getField,
+  openTab,
+  pickValue,
+} = require('./controls');
 
 const openStudy = async (page, name = 'Harbor Heart Study') => {
   await page.getByRole('button', { name }).click();
@@ -16,23 +23,12 @@ const openVisit = async (page, title) => {
   await expect(getField(page, 'Title')).toBeVisible();
 };
 
-const chooseMenuAction = async (page, name) => {
-  await getButton(page, 'More options').click();
-  await getButton(page.getByRole('dialog'), name).click();
-};
-
-const pickValue = async (page, buttonName, inputLabel, value) => {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByLabel(inputLabel).fill(value);
-  await getButton(page, 'Done').click();
-};
-
 const enterStart = async (page, { date, time }) => {
   if (date) {
-    await pickValue(page, /^Date, /, 'YYYY-MM-DD', date);
+    await pickValue(page, /^Date, /, date);
   }
   if (time) {
-    await pickValue(page, /^Start \(/, 'HH:mm', time);
+    await pickValue(page, /^Start \(/, time);
   }
 };
 
@@ -42,11 +38,11 @@ const chooseParticipant = async (page, name) => {
 };
 
 const addInstruction = async (page, { text, remindOffsetMin }) => {
-  await getButton(page, 'Add').click();
+  await clickButton(page, 'Add');
   await getField(page, 'What should they do?').fill(text);
   await getField(page, 'Days').fill('');
   await getField(page, 'Minutes').fill(String(remindOffsetMin));
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
 };
 
 const pressSave = page => page.getByRole('button', { name: /^Save/ }).click();
@@ -80,7 +76,7 @@ const fillNewVisit = async (
 };
 
 const bookVisit = async (page, fields) => {
-  await getButton(page, 'New visit').click();
+  await clickButton(page, 'New visit');
   await fillNewVisit(page, fields);
   await saveVisit(page);
 };
@@ -98,7 +94,7 @@ const cancelVisit = async (page, title) => {
   await openVisit(page, title);
   await chooseMenuAction(page, 'Cancel visit');
   const dialog = page.getByRole('dialog', { name: 'Cancel this visit?' });
-  await getButton(dialog, 'Cancel visit').click();
+  await clickButton(dialog, 'Cancel visit');
   await waitForEditorToClose(page);
 };
 
@@ -107,14 +103,14 @@ const addParticipant = async (
   page,
   { participantNumber, phone = '', sendSms },
 ) => {
-  await page.getByRole('tab', { name: 'Participants' }).click();
-  await getButton(page, 'Add participant').click();
+  await openTab(page, 'Participants');
+  await clickButton(page, 'Add participant');
   await getField(page, 'Study number').fill(participantNumber);
   await getField(page, 'Mobile number (optional)').fill(phone);
   if (sendSms) {
     await page.getByRole('switch', { name: 'Text the code' }).click();
   }
-  await getButton(page, 'Create code').click();
+  await clickButton(page, 'Create code');
   const codeText = await page
     .getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)
     .innerText();
@@ -126,13 +122,11 @@ module.exports = {
   addParticipant,
   bookVisit,
   cancelVisit,
-  chooseMenuAction,
   enterStart,
   fillNewVisit,
   moveVisit,
   openStudy,
   openVisit,
-  pickValue,
   pressSave,
   saveVisit,
 };

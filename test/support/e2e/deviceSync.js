@@ -1,7 +1,7 @@
 /** Drives reminders and calendar sync, and reads what they wrote to the phone. */
 const { expect } = require('@playwright/test');
 
-const { getButton, getText } = require('./account');
+const { clickButton, getText, toggleSwitch } = require('./controls');
 const { callPlatform } = require('./phone');
 
 const getNotificationState = page =>
@@ -13,11 +13,9 @@ const getTriggerTimes = async page =>
 const getCalendarEvents = async page =>
   (await callPlatform(page, 'calendar.getState')).events;
 
-const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click();
-
 /** Accepts the opt-in card on Plan. */
 const turnOnPush = async page => {
-  await getButton(page, 'Turn on').click();
+  await clickButton(page, 'Turn on');
   await expect(getText(page, 'Get reminders on this phone?')).toBeHidden();
 };
 
@@ -42,7 +40,6 @@ module.exports = {
   getNotificationState,
   getTriggerTimes,
   syncInBackground,
-  toggleSwitch,
   turnOnCalendarSync,
   turnOnPush,
 };

@@ -9,8 +9,9 @@ const {
   openEncryptedDatabase,
 } = require('../../../src/database/encryptedDatabase');
 const { getDiaryDatabaseName } = require('../../../src/services/diary/diary');
-const { insertEntries } = require('../diaryEntries');
-const { expect, callPlatform } = require('.');
+const { insertEntries } = require('../data/diaryEntries');
+const { callPlatform, expect } = require('.');
+const { clickButton, openTab } = require('./controls');
 
 /** Builds the user's diary in Node, and copies its file and key to the page's phone. */
 const installDiary = async (page, { user, entries }) => {
@@ -35,11 +36,6 @@ const installDiary = async (page, { user, entries }) => {
   );
 };
 
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const openDiaryTab = page => page.getByRole('tab', { name: 'Diary' }).click();
-
 /** Opens a phone on the Diary tab of a new participant whose diary holds `entries`. */
 const openDiary = async (
   { factories, openPhone },
@@ -53,14 +49,8 @@ const openDiary = async (
     beforeLaunch: launchingPage =>
       entries.length > 0 && installDiary(launchingPage, { user, entries }),
   });
-  await page.getByRole('tab', { name: /^Diar/ }).click();
+  await openTab(page, /^Diar/);
   return { ...study, user, page };
-};
-
-const pickDate = async (page, label, date) => {
-  await clickButton(page, new RegExp(`^${label}, `));
-  await page.getByLabel('YYYY-MM-DD').fill(date);
-  await clickButton(page, 'Done');
 };
 
 const enableLock = async page => {
@@ -97,11 +87,8 @@ const readPdfText = async pdf => {
 };
 
 module.exports = {
-  clickButton,
   enableLock,
   exportPdf,
   openDiary,
-  openDiaryTab,
-  pickDate,
   readPdfText,
 };

@@ -1,7 +1,6 @@
 const { randomUUID } = require('node:crypto');
 
-const { createPdfFile, createUploadForm } = require('../documents');
-const { getButton } = require('./account');
+const { createPdfFile, createUploadForm } = require('../data/documents');
 
 const createDocument = (coordinator, study, fields) =>
   coordinator.api.post(
@@ -22,9 +21,6 @@ const createVersion = (coordinator, { id }, file) =>
     createUploadForm({ id: randomUUID(), file }),
   );
 
-const openDocumentsTab = page =>
-  page.getByRole('tab', { name: 'Documents' }).click();
-
 const getDocumentRow = (page, title) =>
   page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
@@ -42,14 +38,10 @@ const chooseFile = async (page, { name, bytes }) => {
   await page.getByRole('button', { name: `${name}, ` }).waitFor();
 };
 
-const goBack = page => getButton(page, 'Back').click();
-
 module.exports = {
   chooseFile,
   createDocument,
   createVersion,
   getDocumentRow,
   getPdfPage,
-  goBack,
-  openDocumentsTab,
 };

@@ -1,4 +1,6 @@
-const { randomUUID } = require('crypto');
+const { randomUUID } = require('node:crypto');
+
+const { openTab } = require('./controls');
 
 /** Creates one FAQ for each [category, question, answer] of rows, in order. */
 const createFaqs = async (coordinator, study, rows) => {
@@ -19,7 +21,7 @@ const createFaqs = async (coordinator, study, rows) => {
 
 const openFaqAdmin = async (page, study) => {
   await page.getByRole('button', { name: study.name }).click();
-  await page.getByRole('tab', { name: 'FAQs' }).click();
+  await openTab(page, 'FAQs');
 };
 
 const startReordering = async page => {

@@ -72,7 +72,7 @@ const setOffline = async (page, isOffline) => {
  * Makes HTTP requests to the API fail while the phone has a network, also across
  * a relaunch, until the returned function is called.
  */
-const cutOffApi = async page => {
+const blockApi = async page => {
   const apiPattern = `${process.env.TEST_API_URL}/**`;
   const abortRoute = route => route.abort('connectionrefused');
   await page.route(apiPattern, abortRoute);
@@ -80,7 +80,7 @@ const cutOffApi = async page => {
 };
 
 module.exports = {
-  cutOffApi,
+  blockApi,
   dropResponse,
   failRoute,
   holdRoute,

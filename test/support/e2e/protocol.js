@@ -1,6 +1,5 @@
 const { getInstant } = require('../server/factories');
-const { getButton } = require('./account');
-const { pickValue } = require('./coordinatorPages');
+const { clickButton, pickValue } = require('./controls');
 
 const WEDNESDAY = 3;
 
@@ -13,8 +12,8 @@ const getProtocolDate = (dayOffset = 0) => {
 
 /** Starts on a participant's page and ends on the proposed visits. */
 const proposeSchedule = async (page, baselineDate) => {
-  await getButton(page, 'Book protocol visits').click();
-  await pickValue(page, /^Baseline date/, 'YYYY-MM-DD', baselineDate);
+  await clickButton(page, 'Book protocol visits');
+  await pickValue(page, /^Baseline date/, baselineDate);
 };
 
 module.exports = { getProtocolDate, proposeSchedule };

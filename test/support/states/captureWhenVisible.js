@@ -1,6 +1,6 @@
 const { expect } = require('@playwright/test');
 
-const { getText } = require('../e2e/account');
+const { getText } = require('../e2e/controls');
 const { captureState } = require('./captureState');
 
 const captureWhenVisible = async (page, text, stateName) => {

@@ -4,7 +4,7 @@ import {
   toEntryFields,
   toFormValues,
 } from '../../../src/utils/diary/entryForm';
-import { createEntry } from '../../support/diaryEntries';
+import { createEntry } from '../../support/data/diaryEntries';
 
 const NEW_YORK = 'America/New_York';
 

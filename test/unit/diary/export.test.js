@@ -2,8 +2,8 @@ import { closeDiary } from '../../../src/services/diary/diary';
 import { createExportHtml } from '../../../src/services/diary/exportHtml';
 import { exportPdf } from '../../../src/services/diary/exportPdf';
 import { createFormatters } from '../../../src/utils/formatters';
-import { USER_ID, openDiary } from '../../support/diary';
-import { createEntry } from '../../support/diaryEntries';
+import { USER_ID, openDiary } from '../../support/app/diaryStorage';
+import { createEntry } from '../../support/data/diaryEntries';
 
 const createReport = ({ language = 'en', ...fields } = {}) => ({
   participant: { displayName: 'Maria Lopez', enrolments: [] },

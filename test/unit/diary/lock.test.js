@@ -1,6 +1,10 @@
 import { createMemoryStorage } from '../../../dev/standIns/storage';
 import { getDiary } from '../../../src/services/diary/diary';
-import { USER_ID, openDiary, readAllEntries } from '../../support/diary';
+import {
+  USER_ID,
+  openDiary,
+  readAllEntries,
+} from '../../support/app/diaryStorage';
 
 const openLockedDiary = async () => {
   const storage = createMemoryStorage();

@@ -7,8 +7,11 @@ import {
   removeEntry,
   saveEntry,
 } from '../../../src/services/diary/entries';
-import { openDiary } from '../../support/diary';
-import { createEntry, createNumberedEntries } from '../../support/diaryEntries';
+import { openDiary } from '../../support/app/diaryStorage';
+import {
+  createEntry,
+  createNumberedEntries,
+} from '../../support/data/diaryEntries';
 
 const getTitles = entries => entries.map(entry => entry.title);
 

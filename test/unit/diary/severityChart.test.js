@@ -2,7 +2,7 @@ import {
   computeChartLayout,
   createSymptomSeries,
 } from '../../../src/utils/diary/severityChart';
-import { createEntry } from '../../support/diaryEntries';
+import { createEntry } from '../../support/data/diaryEntries';
 
 test('titles that differ in case or accents form one series, listed by frequency', () => {
   const entries = ['Rash', 'Náusea', 'NAUSEA'].map(title =>

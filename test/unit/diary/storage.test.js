@@ -16,12 +16,16 @@ import {
   saveDraft,
   saveEntry,
 } from '../../../src/services/diary/entries';
-import { USER_ID, openDiary, readAllEntries } from '../../support/diary';
+import {
+  USER_ID,
+  openDiary,
+  readAllEntries,
+} from '../../support/app/diaryStorage';
 import {
   createEntry,
   createNumberedEntries,
   insertEntries,
-} from '../../support/diaryEntries';
+} from '../../support/data/diaryEntries';
 
 const name = getDiaryDatabaseName(USER_ID);
 const KEY_NAME = `databaseKey:${name}`;

@@ -1,9 +1,9 @@
 import { getDocumentCache } from '../../../src/services/documents/documentCache';
 import { recordOpening } from '../../../src/services/documents/openings';
-import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createPdfFile, listSavedFiles } from '../../support/documents';
-import { launchHeadless } from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
+import { launchHeadless } from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
+import { createPdfFile, listSavedFiles } from '../../support/data/documents';
 
 const FILE_ROUTE = 'GET /documents/:id/file';
 

@@ -1,7 +1,10 @@
 import { runCalendarSync } from '../../../src/services/sync/calendarSync';
-import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createSyncedPhone, recordWrites } from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
+import {
+  createSyncedPhone,
+  recordWrites,
+} from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
 
 const START_TIMES = [
   '2027-03-09T14:00:00Z',

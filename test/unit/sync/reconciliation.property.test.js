@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
-import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createSyncedPhone, recordWrites } from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
+import {
+  createSyncedPhone,
+  recordWrites,
+} from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
 
 const MINUTE_MS = 60000;
 

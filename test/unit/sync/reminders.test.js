@@ -1,10 +1,10 @@
-import { DEFAULT_NOW, setNow } from '../../support/clock';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
 import {
   createSyncedPhone,
   getTriggerTimes,
   recordWrites,
-} from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+} from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
 
 const FAST = { text: 'Fast', remindOffsetMin: 480 };
 const STARTS_AT = '2027-03-09T14:00:00Z';

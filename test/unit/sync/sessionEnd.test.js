@@ -1,7 +1,10 @@
-import { syncDevice } from '../../../src/services/deviceSync';
-import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createSyncedPhone, launchHeadless } from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+import { syncDevice } from '../../../src/services/sync/deviceSync';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
+import {
+  createSyncedPhone,
+  launchHeadless,
+} from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
 
 const INSTRUCTIONS = [60, 120, 480].map(remindOffsetMin => ({
   text: 'Rest',

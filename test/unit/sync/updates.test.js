@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
-import { DEFAULT_NOW, setNow } from '../../support/clock';
-import { createSyncedPhone } from '../../support/headlessPhone';
-import { createStudyWithActions } from '../../support/scenarios';
+import { DEFAULT_NOW, setNow } from '../../support/app/clock';
+import { createSyncedPhone } from '../../support/app/headlessPhone';
+import { createStudyWithActions } from '../../support/app/scenarios';
 
 const TITLE = 'HIV viral load';
 
