@@ -31,6 +31,7 @@ from trialside.studies.router import router as studies_router
 from trialside.team.router import router as team_router
 from trialside.visit_replies.router import router as visit_replies_router
 from trialside.visit_templates.router import router as visit_templates_router
+from trialside.visits.list_router import plan_route
 from trialside.visits.list_router import router as visit_list_router
 from trialside.visits.router import router as visits_router
 
@@ -85,6 +86,7 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
+    app.router.routes.append(plan_route)
     for router in ROUTERS:
         app.include_router(router)
     return app

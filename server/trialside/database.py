@@ -1,5 +1,6 @@
 """The declarative base and the connection pools."""
 
+import asyncio
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
@@ -15,6 +16,7 @@ from sqlalchemy import (
     Executable,
     MetaData,
     NullPool,
+    Select,
     Text,
     bindparam,
     func,
@@ -23,7 +25,9 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -31,6 +35,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
+CHECKOUT_TIMEOUT_SECONDS = 30
 CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC", "connect_timeout": 5}
 
 
@@ -86,6 +91,25 @@ class Database:
         )
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.create_read_session = async_sessionmaker(self.autocommit_engine)
+        self.connection_slots = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Yield an AUTOCOMMIT connection, serving callers in order of arrival.
+
+        The pool's own queue lets a new caller overtake a waiting one, which starves some requests
+        under sustained load. Every session check passes through here.
+        """
+        try:
+            async with asyncio.timeout(CHECKOUT_TIMEOUT_SECONDS):
+                await self.connection_slots.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError("No connection became available") from error
+        try:
+            async with self.autocommit_engine.connect() as connection:
+                yield connection
+        finally:
+            self.connection_slots.release()
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
@@ -131,3 +155,9 @@ def build_json_insert(model: type[Base], *conditions: ColumnElement[bool]) -> In
         literal_column(f"NULL::{table_name}"), bindparam(table_name, type_=JSON)
     ).table_valued(*column_names)
     return insert(model).from_select(column_names, select(rows).where(*conditions))
+
+
+def aggregate_json(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Return statement's rows, in order, as one JSON array of objects."""
+    rows = select(statement.subquery().table_valued()).scalar_subquery()
+    return func.array_to_json(func.array(rows), type_=JSON)

@@ -51,7 +51,7 @@ def get_claims(
 async def get_caller(request: Request, credentials: Credentials) -> Caller:
     context = await get_context(request)
     session_id = get_claims(context, credentials).session_id
-    async with context.database.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         return await authenticate_session(connection, session_id=session_id, now=context.clock())
 
 

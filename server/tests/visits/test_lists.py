@@ -1,3 +1,4 @@
+import asyncio
 import base64
 
 import pytest
@@ -6,6 +7,7 @@ from tests.support.factories import (
     create_study,
     create_visit,
     enrol_participant,
+    get_error,
     get_field_errors,
     list_items,
     read_json,
@@ -114,6 +116,13 @@ def test_any_change_to_the_plan_changes_the_etag(coordinator, participant, visit
     response = participant.get("/visits", headers={"If-None-Match": etag})
 
     assert read_json(response)["items"] != [visit]
+
+
+def test_exhausted_pool_is_reported_as_unavailable(client, participant, monkeypatch):
+    monkeypatch.setattr("trialside.database.CHECKOUT_TIMEOUT_SECONDS", 0.01)
+    client.app.state.context.database.connection_slots = asyncio.Semaphore(0)
+
+    assert get_error(participant.get("/visits")) == (503, "service_unavailable")
 
 
 def test_responses_are_not_cacheable(participant):

@@ -33,7 +33,7 @@ async def receive_claims(websocket: WebSocket, context: AppContext) -> TokenClai
 
 
 async def check_session(context: AppContext, subscription: Subscription) -> Caller:
-    async with context.database.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         return await authenticate_session(
             connection, session_id=subscription.session_id, now=context.clock()
         )

@@ -4,8 +4,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response, status
-from fastapi.routing import APIRoute
-from starlette.routing import Match
+from starlette.routing import Match, Route
 from starlette.types import Scope
 
 from trialside.dependencies import (
@@ -26,9 +25,9 @@ from trialside.visits.queries import list_study_visits
 router = APIRouter(prefix="/visits", tags=["visits"])
 
 
-class RouteWithoutQuery(APIRoute):
+class RouteWithoutQuery(Route):
     def matches(self, scope: Scope) -> tuple[Match, Scope]:
-        return (Match.NONE, {}) if scope["query_string"] else super().matches(scope)
+        return (Match.NONE, {}) if scope.get("query_string") else super().matches(scope)
 
 
 async def get_plan(request: Request) -> Response:
@@ -47,8 +46,8 @@ async def get_plan(request: Request) -> Response:
     return Response(content, media_type="application/json", headers=headers)
 
 
-# The app's polls skip list_visits, whose parameters cost more to resolve than a 304 does to serve.
-router.add_api_route("", get_plan, include_in_schema=False, route_class_override=RouteWithoutQuery)
+# The app's polls skip list_visits, so they do not pay for its parameters and dependencies.
+plan_route = RouteWithoutQuery("/visits", get_plan)
 
 
 @router.get("", response_model=VisitPage, responses={304: {"description": "Not modified"}})

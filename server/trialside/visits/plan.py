@@ -11,12 +11,13 @@ Instructions need no part in it, because they change only together with their vi
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, case, cast, func, literal_column, select, true
+from sqlalchemy import Text, bindparam, case, cast, func, literal_column, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from trialside.accounts.models import UserSession
 from trialside.accounts.sessions import SELECT_CALLER, query_session
 from trialside.context import AppContext
+from trialside.database import aggregate_json
 from trialside.enrolments.models import Enrolment
 from trialside.pagination import Page
 from trialside.visits.models import Visit
@@ -34,22 +35,17 @@ ROW_VERSION = literal_column(
 DIGEST = SELECT_OWN.with_only_columns(
     func.md5(func.concat(func.array_agg(aggregate_order_by(ROW_VERSION, Visit.id)))).label("value")
 ).lateral("digest")
-VISITS = (
+VISITS_JSON = aggregate_json(
     SELECT_OWN.with_only_columns(
         *(column for column in SELECT_OWN.selected_columns if column.key in VisitRead.model_fields)
-    )
-    .order_by(Visit.starts_at, Visit.id)
-    .subquery("own_visits")
-)
-VISITS_JSON = select(
-    func.array_to_json(func.array(select(VISITS.table_valued()).scalar_subquery()))
+    ).order_by(Visit.starts_at, Visit.id)
 )
 SELECT_PLAN = SELECT_CALLER.join(DIGEST, true()).add_columns(
     DIGEST.c.value.label("digest"),
     case(
         (
             func.strpos(bindparam("if_none_match", type_=Text), DIGEST.c.value) == 0,
-            cast(VISITS_JSON.scalar_subquery(), Text),
+            cast(VISITS_JSON, Text),
         )
     ).label("visits_json"),
 )
@@ -63,7 +59,7 @@ class Plan:
 
 
 async def read_plan(context: AppContext, *, session_id: UUID, if_none_match: str) -> Plan:
-    async with context.database.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         _, row = await query_session(
             connection,
             SELECT_PLAN,

@@ -3,13 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, Integer, bindparam, case, func, literal_column, select
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy import Integer, bindparam, case, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.accounts.models import User
 from trialside.accounts.sessions import Caller
-from trialside.database import execute_statement
+from trialside.database import aggregate_json, execute_statement
 from trialside.enrolments.models import Enrolment
 from trialside.errors import NotFoundError
 from trialside.notifications.service import RECIPIENT_COLUMNS
@@ -33,16 +33,11 @@ OWNER_COLUMNS = (
         else_=literal_column("'{}'", ARRAY(Integer)),
     ).label("visit_reminder_offsets_min"),
 )
-INSTRUCTIONS_JSON = (
-    select(
-        func.coalesce(
-            func.json_agg(aggregate_order_by(literal_column("instructions"), Instruction.position)),
-            literal_column("'[]'"),
-            type_=JSON,
-        )
-    )
+INSTRUCTIONS_JSON = aggregate_json(
+    select(Instruction.id, Instruction.text, Instruction.remind_offset_min)
     .where(Instruction.visit_id == Visit.id)
-    .scalar_subquery()
+    .order_by(Instruction.position)
+    .correlate(Visit)
 )
 SELECT_RECORDS = (
     select(
