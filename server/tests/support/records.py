@@ -53,7 +53,7 @@ def create_records(coordinator, study, participant, colleague):
     return RecordIds(
         study_id=study["id"],
         invited_enrolment_id=create_enrolment(coordinator, study)["id"],
-        template_id=create_template(coordinator, study)["id"],
+        template_id=create_template(coordinator, study, dayOffset=0)["id"],
         faq_id=read_json(faq, 201)["id"],
         invitation_id=read_json(invitation, 201)["id"],
         user_id=colleague.id,
