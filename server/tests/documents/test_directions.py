@@ -1,4 +1,3 @@
-
 from tests.support.documents import create_document, remove_document
 from tests.support.factories import (
     build_visit,
