@@ -5,7 +5,7 @@ const getProcessSettings = () => {
   return { timeZone, languageTags: [locale], is24Hour: !hour12 };
 };
 
-/** Like the system, the setters notify nobody: the app re-reads on foreground. */
+/** Like the system, setTimeZone notifies no listener: the app re-reads on foreground. */
 export const createDevice = initialSettings => {
   const settings = { ...getProcessSettings(), ...initialSettings };
   return {
@@ -16,12 +16,6 @@ export const createDevice = initialSettings => {
     // Test controls
     setTimeZone: timeZone => {
       settings.timeZone = timeZone;
-    },
-    setLanguageTags: languageTags => {
-      settings.languageTags = languageTags;
-    },
-    set24HourClock: is24Hour => {
-      settings.is24Hour = is24Hour;
     },
   };
 };

@@ -2,13 +2,6 @@ import { KEYCHAIN_PREFIX } from './storage';
 
 export const createSecureStorage = ({ storage }) => {
   let hasReadFailure = false;
-  let hasWriteFailure = false;
-
-  const assertWritable = key => {
-    if (hasWriteFailure) {
-      throw new Error(`Keychain write failed for key=${key}`);
-    }
-  };
 
   return {
     getItem: async key => {
@@ -21,20 +14,15 @@ export const createSecureStorage = ({ storage }) => {
       if (typeof value !== 'string') {
         throw new TypeError(`value must be a string for key=${key}`);
       }
-      assertWritable(key);
       storage.setItem(KEYCHAIN_PREFIX + key, value);
     },
     removeItem: async key => {
-      assertWritable(key);
       storage.removeItem(KEYCHAIN_PREFIX + key);
     },
 
     // Test controls
     setReadFailure: isFailing => {
       hasReadFailure = isFailing;
-    },
-    setWriteFailure: isFailing => {
-      hasWriteFailure = isFailing;
     },
   };
 };

@@ -77,3 +77,15 @@ test('shows the trial card offline', async () => {
   expect(screen.getByText('P-001')).toBeOnTheScreen();
   expect(screen.getByText('+1 212 555 0199')).toBeOnTheScreen();
 });
+
+test('shows the number when no app can dial it', async () => {
+  const { platform } = await launchWithFaqs();
+  platform.links.setHandlerInstalled(false);
+
+  await pressButton('Study team');
+  await pressButton(/555 0199/);
+
+  expect(
+    await screen.findByText('This phone could not open +12125550199'),
+  ).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ const {
   setOffline,
   stubRoute,
 } = require('../support/e2e');
-const { openTab } = require('../support/e2e/controls');
+const { clickButton, goBack, openTab } = require('../support/e2e/controls');
 const { captureWhenVisible } = require('../support/states/captureWhenVisible');
 
 const STUDY = {
@@ -50,8 +50,6 @@ const createPlan = async factories => {
   });
   return participant;
 };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('Plan, Notifications and FAQs without data', async ({
   factories,
@@ -95,23 +93,23 @@ test('Plan, Visit Detail and Notifications with visits', async ({
   const page = await openPhone({ user: await createPlan(factories) });
   await captureWhenVisible(page, 'Coming up', 'plan/content');
 
-  await pressButton(page, /Week 4 blood tests/);
+  await clickButton(page, /Week 4 blood tests/);
   await page.getByRole('checkbox', { name: /Fast/ }).click();
   await captureWhenVisible(page, 'Can you come?', 'visit/content');
-  await pressButton(page, 'Ask to move');
+  await clickButton(page, 'Ask to move');
   await page.getByRole('textbox').fill('Any Friday morning');
   await captureState(page, 'visit/ask-to-move');
-  await pressButton(page, 'Send request');
+  await clickButton(page, 'Send request');
   await captureWhenVisible(
     page,
     'You asked to move this visit',
     'visit/move-requested',
   );
-  await pressButton(page, 'Back');
+  await goBack(page);
 
   await openTab(page, /Notifications/);
   await captureWhenVisible(page, 'Visit moved', 'notifications/content');
-  await pressButton(page, /Visit cancelled/);
+  await clickButton(page, /Visit cancelled/);
   await captureWhenVisible(page, 'This visit is cancelled', 'visit/cancelled');
 
   await setOffline(page, true);
@@ -119,7 +117,7 @@ test('Plan, Visit Detail and Notifications with visits', async ({
   await captureWhenVisible(page, /Offline/, 'plan/offline');
   await openTab(page, /Notifications/);
   await captureWhenVisible(page, 'Visit moved', 'notifications/offline');
-  await pressButton(page, /Visit moved/);
+  await clickButton(page, /Visit moved/);
   await captureWhenVisible(page, 'Can you come?', 'visit/offline');
 });
 
@@ -151,7 +149,7 @@ test('a visit with long text, a due instruction and another time zone', async ({
     timeZone: 'Pacific/Auckland',
   });
   await captureWhenVisible(page, 'Read this now', 'plan/long-content');
-  await pressButton(page, /Week 26/);
+  await clickButton(page, /Week 26/);
   await captureWhenVisible(page, 'How to prepare', 'visit/long-content');
 
   await coordinator.api.post(`/visits/${visit.id}/void`, {
@@ -171,9 +169,9 @@ test('study contacts, the trial card and the end of participation', async ({
   const { coordinator, participant } =
     await factories.createStudyWithParticipant(STUDY);
   const page = await openPhone({ user: participant });
-  await pressButton(page, 'Study team');
+  await clickButton(page, 'Study team');
   await captureWhenVisible(page, 'Call the team', 'contacts/content');
-  await pressButton(page, /I am in a clinical trial/);
+  await clickButton(page, /I am in a clinical trial/);
   await captureWhenVisible(page, 'Sponsor reference', 'contacts/trial-card');
 
   await coordinator.api.post(

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, useTheme } from '../../theme';
 import Text from './Text';
 
 const StatusChip = ({ label, tone = 'primary' }) => (
@@ -22,7 +22,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.hero,
