@@ -11,7 +11,9 @@ const openStudy = async ({ api, coordinator, study }) => {
 };
 
 const waitForEmptyList = () =>
-  waitFor(() => expect(screen.queryByText('Needs your attention')).toBeNull());
+  waitFor(() =>
+    expect(screen.queryByText('Needs your attention')).not.toBeOnTheScreen(),
+  );
 
 test('records a missed visit from the list', async () => {
   const scenario = createEnrolledParticipant();

@@ -110,7 +110,7 @@ test('the denied state ends on return from the system settings', async () => {
   await reopen();
 
   await waitFor(() =>
-    expect(screen.queryByText('Calendar access is off')).toBeNull(),
+    expect(screen.queryByText('Calendar access is off')).not.toBeOnTheScreen(),
   );
 });
 

@@ -179,7 +179,9 @@ describe('a half-written entry', () => {
 
     await screen.findByText('No entries yet');
     await waitFor(() =>
-      expect(screen.queryByText('You have an unfinished entry')).toBeNull(),
+      expect(
+        screen.queryByText('You have an unfinished entry'),
+      ).not.toBeOnTheScreen(),
     );
   });
 
@@ -192,7 +194,9 @@ describe('a half-written entry', () => {
     for (const name of buttonNames) {
       await pressButton(name);
     }
-    await waitFor(() => expect(screen.queryByLabelText(TITLE)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText(TITLE)).not.toBeOnTheScreen(),
+    );
 
     await relaunchToDiary(relaunch);
 

@@ -76,7 +76,7 @@ test("search finds a participant's documents by name", async () => {
   await userEvent.paste(await screen.findByLabelText(/^Search by/), 'LÓPEZ');
 
   await waitFor(() =>
-    expect(screen.queryByText('Informed consent form')).toBeNull(),
+    expect(screen.queryByText('Informed consent form')).not.toBeOnTheScreen(),
   );
   expect(screen.getByText('Letter')).toBeOnTheScreen();
 });

@@ -299,7 +299,9 @@ describe('a reminder that falls due', () => {
 
     editVisit(visit, { status: 'cancelled' });
 
-    await waitFor(() => expect(screen.queryByText(BANNER_TITLE)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen(),
+    );
   });
 
   test('is not announced again after the system raised it in the background', async () => {

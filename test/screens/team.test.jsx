@@ -37,7 +37,9 @@ test('removes a colleague, but never the last coordinator', async () => {
   await pressButton('Remove');
 
   await waitFor(() =>
-    expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull(),
+    expect(
+      screen.queryByRole('button', { name: /^Remove/ }),
+    ).not.toBeOnTheScreen(),
   );
   expect(scenario.study.coordinatorIds).toEqual([scenario.coordinator.id]);
 });
