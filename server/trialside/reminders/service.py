@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trialside.events.service import publish_invalidation
@@ -32,15 +32,19 @@ def build_notification(visit: VisitRecord, reminder: Reminder) -> NewNotificatio
 
 async def record_due_reminder_batch(db_session: AsyncSession, *, now: datetime) -> int:
     """Claim up to BATCH_SIZE visits with a due reminder, and return how many were claimed."""
-    rows = await db_session.execute(
-        SELECT_RECORDS.where(Visit.next_reminder_at <= now)
+    claim = (
+        select(Visit.id)
+        .where(Visit.next_reminder_at <= now, Visit.voided_at.is_(None))
         .order_by(Visit.next_reminder_at)
         .limit(BATCH_SIZE)
-        .with_for_update(of=Visit, key_share=True, skip_locked=True)
+        .with_for_update(key_share=True, skip_locked=True)
     )
-    visits = [VisitRecord.from_row(row) for row in rows]
-    if not visits:
+    visit_ids = list(await db_session.scalars(claim))
+    if not visit_ids:
         return 0
+    # A second statement has a snapshot from after the lock, so it reads current instructions.
+    rows = await db_session.execute(SELECT_RECORDS.where(Visit.id.in_(visit_ids)))
+    visits = [VisitRecord.from_row(row) for row in rows]
     notifications = [
         build_notification(visit, reminder)
         for visit in visits
