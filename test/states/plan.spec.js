@@ -51,39 +51,43 @@ const createPlan = async factories => {
   return participant;
 };
 
-test('Plan, Notifications and FAQs without data', async ({
-  factories,
-  openPhone,
-}) => {
-  const { participant } = await factories.createStudyWithParticipant(STUDY);
-  const endpoints = ['GET /visits', 'GET /notifications', 'GET /faqs'];
-  const captureTabs = async (page, state, getLocator) => {
-    for (const [name, area] of [
-      ['Plan', 'plan'],
-      ['Notifications', 'notifications'],
-      ['FAQs', 'faqs'],
-    ]) {
-      await page.getByRole('tab', { name }).click();
-      await expect(getLocator(page)).toBeVisible();
-      await captureState(page, `${area}/${state}`);
-    }
-  };
-  const openWithRoutes = interceptRoute =>
-    openPhone({
-      user: participant,
-      beforeLaunch: page =>
-        Promise.all(endpoints.map(endpoint => interceptRoute(page, endpoint))),
-    });
+const TABS = [
+  ['Plan', 'plan', 'GET /visits', 'No visits scheduled yet'],
+  [
+    'Notifications',
+    'notifications',
+    'GET /notifications',
+    'No notifications yet',
+  ],
+  ['FAQs', 'faqs', 'GET /faqs', 'No questions yet'],
+];
 
-  await captureTabs(await openWithRoutes(holdRoute), 'loading', page =>
-    page.getByRole('progressbar'),
-  );
-  await captureTabs(await openWithRoutes(failRoute), 'error', page =>
-    page.getByRole('button', { name: 'Try again' }),
-  );
-  await captureTabs(await openPhone({ user: participant }), 'empty', page =>
-    page.getByRole('heading', { name: /^No .* yet/ }),
-  );
+TABS.forEach(([name, area, endpoint, emptyTitle]) => {
+  test(`${name} without data`, async ({ factories, openPhone }) => {
+    const { participant } = await factories.createStudyWithParticipant(STUDY);
+    const openWithRoute = async interceptRoute => {
+      const page = await openPhone({
+        user: participant,
+        beforeLaunch: newPage => interceptRoute?.(newPage, endpoint),
+      });
+      await page.getByRole('tab', { name }).click();
+      return page;
+    };
+
+    const loadingPage = await openWithRoute(holdRoute);
+    await expect(loadingPage.getByRole('progressbar')).toBeVisible();
+    await captureState(loadingPage, `${area}/loading`);
+    await captureWhenVisible(
+      await openWithRoute(failRoute),
+      'This did not load',
+      `${area}/error`,
+    );
+    await captureWhenVisible(
+      await openWithRoute(),
+      emptyTitle,
+      `${area}/empty`,
+    );
+  });
 });
 
 test('Plan, Visit Detail and Notifications with visits', async ({

@@ -7,19 +7,21 @@ import Touchable from './Touchable';
 
 const BORDER_RADIUS = 20;
 
-const Fab = ({ label, ...touchableProps }) => (
-  <Touchable
-    {...touchableProps}
-    aria-label={label}
-    style={[
-      styles.fab,
-      { boxShadow: `0 6px 14px ${useTheme().colors.shadow}` },
-    ]}
-  >
-    <GradientFill borderRadius={BORDER_RADIUS} />
-    <Icon name="add" size={30} color="onGradient" />
-  </Touchable>
-);
+const Fab = ({ label, ...touchableProps }) => {
+  const { colors } = useTheme();
+  // The ring separates the button from a hero card that scrolls under it.
+  const boxShadow = `0 0 0 2px ${colors.background}, 0 6px 14px ${colors.shadow}`;
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-label={label}
+      style={[styles.fab, { boxShadow }]}
+    >
+      <GradientFill borderRadius={BORDER_RADIUS} />
+      <Icon name="add" size={30} color="onGradient" />
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   fab: {

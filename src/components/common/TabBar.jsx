@@ -127,5 +127,7 @@ const styles = StyleSheet.create({
     left: '56%',
     fontFamily: fontFamilies.bold,
     fontSize: 11,
+    // Paper divides its line height by the font scale, which this text does not follow.
+    lineHeight: 18,
   },
 });

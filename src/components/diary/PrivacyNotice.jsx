@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useActiveEnrolments } from '../../hooks/account/useMe';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme';
+import { formatPhone } from '../../utils/phones';
 import { Notice, TextAction } from '../common';
 
 /** Says that nobody monitors the diary, and offers each study's phone number. */
 const PrivacyNotice = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { callPhone } = useOpenLink();
   const studies = useActiveEnrolments().map(enrolment => enrolment.study);
   const callableStudies = studies.filter(study => study.contactPhone);
@@ -21,7 +24,7 @@ const PrivacyNotice = () => {
       message={t(
         `diary.editor.${hasPhone ? 'privacy' : 'privacyWithoutPhone'}`,
       )}
-      style={hasPhone && styles.withActions}
+      style={styles.notice}
     >
       {callableStudies.map(({ id, name, contactPhone }) => (
         <TextAction
@@ -30,17 +33,25 @@ const PrivacyNotice = () => {
           color="info"
           label={t(`diary.editor.${callKey}`, {
             studyName: name,
-            phone: contactPhone,
+            phone: formatPhone(contactPhone),
           })}
           onPress={() => callPhone(contactPhone)}
         />
       ))}
+      {studies.length > 0 && (
+        <TextAction
+          icon="people-outline"
+          color="info"
+          label={t('diary.editor.allContacts')}
+          onPress={() => navigation.navigate('StudyContacts')}
+        />
+      )}
     </Notice>
   );
 };
 
 const styles = StyleSheet.create({
-  withActions: { paddingBottom: spacing.xs },
+  notice: { paddingBottom: spacing.xs },
 });
 
 export default PrivacyNotice;

@@ -42,15 +42,17 @@ const AuditEventCard = ({ event, timeZone }) => {
   return (
     <ListCard
       {...TILES_BY_ENTITY_TYPE[entityType]}
-      title={[title, event.visitTitle, participantNumber]
+      title={title}
+      subtitle={[participantNumber, event.visitTitle]
         .filter(Boolean)
         .join(' · ')}
-      subtitle={`${actor} · ${formatters.formatDateAndTime(
+      footer={footer}
+    >
+      <Text variant="secondary">{`${actor} · ${formatters.formatDateAndTime(
         event.createdAt,
         'dayMonthYear',
-      )}`}
-      footer={footer}
-    />
+      )}`}</Text>
+    </ListCard>
   );
 };
 

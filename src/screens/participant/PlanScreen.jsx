@@ -77,8 +77,8 @@ const PlanScreen = ({ navigation }) => {
                 now={now}
                 onOpenVisit={openVisit}
               />
-              <PushOptInCard />
               <CalendarWarning />
+              <PushOptInCard />
               <ContactShortcuts />
             </>
           )
